@@ -1,0 +1,1 @@
+export const URGENCY_TONES = { overdue: 'danger', soon: 'warning', later: 'success' } as const;
