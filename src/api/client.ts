@@ -91,3 +91,11 @@ export async function requireFullTable(registry: Registry, table: TableName): Pr
   const { rows } = await registry.describe(table);
   if (!isFullSize(table, rows)) throw new Error(`The ${table} table holds only ${rows} rows`);
 }
+
+/** False also when the size cannot be read. */
+export function isTableFull(registry: Registry, table: TableName): Promise<boolean> {
+  return requireFullTable(registry, table).then(
+    () => true,
+    () => false,
+  );
+}

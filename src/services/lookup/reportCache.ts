@@ -29,6 +29,10 @@ export function createReportCache(storage: KeyValueStorage) {
   const inTurn = createQueue();
   const keyOf = (series: RegistrySeries, plate: string) => `${KEY_PREFIX}${series}.${plate}`;
 
+  async function cachedKeys() {
+    return (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  }
+
   async function readEntry(key: string): Promise<CacheEntry | null> {
     const text = await storage.getItem(key).catch(() => null);
     const stored = text === null ? null : decode(FORMAT, text);
@@ -36,8 +40,7 @@ export function createReportCache(storage: KeyValueStorage) {
   }
 
   async function makeRoomFor(key: string) {
-    const keys = await storage.getAllKeys();
-    const others = keys.filter((other) => other.startsWith(KEY_PREFIX) && other !== key);
+    const others = (await cachedKeys()).filter((other) => other !== key);
     if (others.length < MAX_CACHED_REPORTS) return;
     const dated = await Promise.all(
       others.map(async (other) => ({
@@ -61,5 +64,9 @@ export function createReportCache(storage: KeyValueStorage) {
     read: (series: RegistrySeries, plate: string) => readEntry(keyOf(series, plate)),
     write: (series: RegistrySeries, plate: string, entry: CacheEntry) =>
       inTurn(() => writeEntry(keyOf(series, plate), entry)).catch(() => {}),
+    clear: () =>
+      inTurn(async () => {
+        for (const key of await cachedKeys()) await storage.removeItem(key);
+      }),
   };
 }
