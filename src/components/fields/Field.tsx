@@ -1,0 +1,59 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { themedStyles, useColors } from '../../theme/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Column, Row } from '../layout';
+
+export interface FieldProps {
+  label: string;
+  /** What the field belongs to, for a screen reader, where a page has several with one label. */
+  subject?: string;
+  error?: string;
+}
+
+export function spokenLabel({ label, subject }: FieldProps): string {
+  return subject ? `${label}: ${subject}` : label;
+}
+
+export function Field({ label, error, children }: FieldProps & { children: ReactNode }) {
+  return (
+    <Column gap="xs">
+      <AppText variant="caption" tone="muted">
+        {label}
+      </AppText>
+      {children}
+      <FieldError message={error} />
+    </Column>
+  );
+}
+
+export function FieldError({ message, color }: { message?: string; color?: string }) {
+  const { danger } = useColors();
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  if (!message) return null;
+  return (
+    <Row>
+      <Icon name="exclamation-circle" size={13} color={color ?? danger} />
+      <AppText role="alert" variant="label" style={{ color: color ?? danger }}>
+        {message}
+      </AppText>
+    </Row>
+  );
+}
+
+export const useFieldStyles = themedStyles((colors) => ({
+  box: {
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.page,
+  },
+}));
