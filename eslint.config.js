@@ -31,6 +31,7 @@ const toolingImports = {
 module.exports = defineConfig([
   { ignores: ['ios', 'android', 'dist', 'coverage', '**/.expo'] },
   expo,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {

@@ -1,0 +1,137 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/fields/TextField';
+import { LinkRow, RowGroup } from '../../components/RowGroup';
+import { Sheet } from '../../components/Sheet';
+import type { Report } from '../../domain/report/report';
+import {
+  checkClaimedHand,
+  checkClaimedKm,
+  MAX_CLAIMED_HAND,
+  MAX_CLAIMED_KM,
+  parseClaimedHand,
+  parseClaimedKm,
+  type ClaimCheck,
+} from '../../domain/report/sellerClaims';
+import { formatHand, formatKm, formatNumber } from '../../i18n/format';
+
+export function SellerClaims({ report }: { report: Report }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <LinkRow
+          icon="comment-dots"
+          title={t('claims.title')}
+          detail={t('claims.invitation')}
+          onPress={() => setIsOpen(true)}
+        />
+      </RowGroup>
+      {isOpen && <ClaimsSheet report={report} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+/** The claims live in this sheet's state alone, and go when it closes. */
+function ClaimsSheet({ report, onClose }: { report: Report; onClose(): void }) {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState({ km: '', hand: '' });
+  // Answers wait for the button, or a half-typed number would accuse the seller.
+  const [isAnswered, setIsAnswered] = useState(false);
+
+  function change(changes: Partial<typeof typed>) {
+    setIsAnswered(false);
+    setTyped({ ...typed, ...changes });
+  }
+
+  function compare() {
+    Keyboard.dismiss();
+    setIsAnswered(true);
+  }
+
+  const km = parseClaimedKm(typed.km);
+  const hand = parseClaimedHand(typed.hand);
+  const asksHand = isAnswered && typed.hand.trim() !== '';
+  const asksKm = isAnswered && (typed.km.trim() !== '' || !asksHand);
+
+  return (
+    <Sheet title={t('claims.title')} onClose={onClose}>
+      <AppText variant="caption" tone="muted">
+        {t('claims.intro')}
+      </AppText>
+      <TextField
+        label={t('claims.kmLabel')}
+        inputMode="numeric"
+        value={typed.km}
+        onChangeText={(text) => change({ km: text })}
+        error={
+          asksKm && km === null
+            ? t('claims.kmProblem', { max: formatNumber(MAX_CLAIMED_KM) })
+            : undefined
+        }
+      />
+      {asksKm && km !== null && <Verdict subject="km" check={checkClaimedKm(report, km)} />}
+      <TextField
+        label={t('claims.handLabel')}
+        inputMode="numeric"
+        value={typed.hand}
+        onChangeText={(text) => change({ hand: text })}
+        error={
+          asksHand && hand === null
+            ? t('claims.handProblem', { max: formatNumber(MAX_CLAIMED_HAND) })
+            : undefined
+        }
+      />
+      {asksHand && hand !== null && (
+        <Verdict subject="hand" check={checkClaimedHand(report, hand)} />
+      )}
+      <Button label={t('claims.compare')} onPress={compare} />
+    </Sheet>
+  );
+}
+
+function Verdict({ subject, check }: { subject: 'km' | 'hand'; check: ClaimCheck }) {
+  const { t } = useTranslation();
+  const title = t(`claims.verdict.${check.verdict}`);
+  if (check.verdict === 'unknown') {
+    return (
+      <Banner
+        tone="muted"
+        icon="question-circle"
+        title={title}
+        body={t(`claims.unknown.${check.reason}`)}
+      />
+    );
+  }
+
+  const recorded = subject === 'km' ? formatKm(check.recorded) : formatHand(check.recorded);
+  if (check.verdict === 'fits') {
+    return (
+      <Banner
+        tone="success"
+        icon="check-circle"
+        title={title}
+        body={t(`claims.${subject}Fits`, { recorded })}
+      />
+    );
+  }
+
+  const difference =
+    subject === 'km'
+      ? formatKm(check.difference)
+      : t('ownership.owners', { count: check.difference });
+  return (
+    <Banner
+      tone="danger"
+      icon="times-circle"
+      title={title}
+      body={t(`claims.${subject}Contradicts`, { recorded, difference })}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+
+import { useServices } from '../../hooks/useAppCore';
+import { useCameraPermission } from '../../hooks/useCameraPermission';
+import { useIsInForeground } from '../../hooks/useIsInForeground';
+import { useLookupText } from '../../hooks/useLookupText';
+import { usePlateScan } from '../../hooks/usePlateScan';
+import { ThemeContext } from '../../theme/theme';
+import type { ScreenProps } from '../routes';
+import { CameraDenied } from './CameraDenied';
+import { Viewfinder } from './Viewfinder';
+
+export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
+  const { device } = useServices();
+  const { setText } = useLookupText();
+  const permission = useCameraPermission();
+  const isFocused = useIsFocused();
+  const isInForeground = useIsInForeground();
+
+  function finish(plate: string) {
+    // A second tap or frame can arrive while the screen is on its way out.
+    if (!navigation.isFocused()) return;
+    device.tick();
+    if (route.params.fills === 'form') {
+      navigation.popTo('VehicleForm', { scanned: { plate } }, { merge: true });
+    } else {
+      setText(plate);
+      navigation.replace('Report', { plate });
+    }
+  }
+
+  const scan = usePlateScan(permission === 'granted' && isFocused && isInForeground, finish);
+
+  if (permission === 'askable' || permission === 'blocked')
+    return <CameraDenied scan={scan} onPlate={finish} />;
+  return (
+    <ThemeContext value="dark">
+      {isFocused && <StatusBar style="light" />}
+      <Viewfinder scan={scan} onPlate={finish} />
+    </ThemeContext>
+  );
+}

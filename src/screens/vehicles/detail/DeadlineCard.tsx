@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UndoRow } from './UndoRow';
+import { AppText } from '../../../components/AppText';
+import { Dot } from '../../../components/Bullet';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { CountdownBadge } from '../../../components/CountdownBadge';
+import { LeadDaysField } from '../../../components/fields/LeadDaysField';
+import { Row } from '../../../components/layout';
+import { useCountdown } from '../../../hooks/useCountdown';
+import type { DeadlineEditor } from '../../../hooks/useDeadline';
+
+interface DeadlineCardProps {
+  editor: DeadlineEditor;
+  /** The date is the registry's, so the card has no actions. */
+  isAutomatic?: boolean;
+  /** Buttons that move the date on. */
+  actions: ReactNode;
+  children: ReactNode;
+}
+
+/** What every deadline's card has: its status above the fields, and its actions below. */
+export function DeadlineCard({ editor, isAutomatic, actions, children }: DeadlineCardProps) {
+  const { t } = useTranslation();
+  const countdownTo = useCountdown();
+  const { kind, deadline, undo } = editor;
+  const title = t(`deadlineKind.${kind}`);
+  return (
+    <Card testID={`deadline-${kind}`}>
+      <Row spread wrap>
+        <Row>
+          <Dot tone={deadline ? countdownTo(deadline.dueDate).tone : 'muted'} size={10} />
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        </Row>
+        {deadline && <CountdownBadge dueDate={deadline.dueDate} />}
+      </Row>
+      {children}
+      {!isAutomatic && undo && (
+        <UndoRow subject={title} dueDate={deadline?.dueDate} onUndo={undo} />
+      )}
+      {!isAutomatic && !undo && deadline && (
+        <Row wrap gap="md">
+          {actions}
+          <Button
+            variant="quiet"
+            icon="times"
+            label={t('deadline.clear')}
+            subject={title}
+            onPress={editor.clear}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+export function ReminderField({ editor: { kind, deadline, setLead } }: { editor: DeadlineEditor }) {
+  const { t } = useTranslation();
+  if (!deadline) return null;
+  return (
+    <LeadDaysField
+      label={t('deadline.lead')}
+      subject={t(`deadlineKind.${kind}`)}
+      value={deadline.leadDays}
+      onChange={setLead}
+    />
+  );
+}

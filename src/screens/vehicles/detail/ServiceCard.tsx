@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeadlineCard, ReminderField } from './DeadlineCard';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/fields/ChoiceField';
+import { DateField } from '../../../components/fields/DateField';
+import { FieldPair } from '../../../components/fields/FieldPair';
+import { NumberPickerField } from '../../../components/fields/NumberPickerField';
+import { ReadOnlyDate } from '../../../components/fields/ReadOnlyDate';
+import { addMonths, type IsoDate } from '../../../domain/calendar';
+import { DEFAULT_SERVICE_MONTHS, servicedToday } from '../../../domain/garage/deadlineEdits';
+import type { Vehicle } from '../../../domain/garage/vehicle';
+import { useServices } from '../../../hooks/useAppCore';
+import { useDeadline, type DeadlineEditor } from '../../../hooks/useDeadline';
+import { useToday } from '../../../hooks/useToday';
+
+const INTERVAL_MONTHS = Array.from({ length: 24 }, (_, index) => index + 1);
+
+export function ServiceCard({ vehicle }: { vehicle: Vehicle }) {
+  const { t } = useTranslation();
+  const editor = useDeadline(vehicle, 'service');
+  const { deadline } = editor;
+  // An interval is stored only once the last service's date is known.
+  const [wantsInterval, setWantsInterval] = useState(false);
+  const isByInterval = wantsInterval || deadline?.serviceIntervalMonths !== undefined;
+
+  function changeMode(mode: 'date' | 'interval') {
+    setWantsInterval(mode === 'interval');
+    if (mode === 'date' && deadline?.serviceIntervalMonths)
+      void editor.replace({ ...deadline, serviceIntervalMonths: undefined });
+  }
+
+  return (
+    <DeadlineCard editor={editor} actions={<MarkDoneButton editor={editor} />}>
+      <ChoiceField
+        label={t('service.mode')}
+        value={isByInterval ? 'interval' : 'date'}
+        choices={[
+          { value: 'date', label: t('service.byDate') },
+          { value: 'interval', label: t('service.byInterval') },
+        ]}
+        onChange={changeMode}
+      />
+      {isByInterval && <IntervalFields editor={editor} />}
+      {(deadline || !isByInterval) && (
+        <FieldPair>
+          {deadline && isByInterval ? (
+            <ReadOnlyDate label={t('service.next')} value={deadline.dueDate} />
+          ) : (
+            <DateField
+              label={t('service.next')}
+              value={deadline?.dueDate}
+              onChange={editor.setDate}
+            />
+          )}
+          {deadline && <ReminderField editor={editor} />}
+        </FieldPair>
+      )}
+    </DeadlineCard>
+  );
+}
+
+function IntervalFields({ editor: { deadline, setInterval } }: { editor: DeadlineEditor }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [draftMonths, setDraftMonths] = useState(DEFAULT_SERVICE_MONTHS);
+  const months = deadline?.serviceIntervalMonths ?? draftMonths;
+  const lastDone = deadline?.serviceIntervalMonths ? deadline.lastDoneDate : undefined;
+  return (
+    <FieldPair>
+      <DateField
+        label={t('service.last')}
+        value={lastDone}
+        latestDate={today}
+        onChange={(date) => setInterval(date, months)}
+      />
+      <NumberPickerField
+        label={t('service.interval')}
+        value={months}
+        options={INTERVAL_MONTHS}
+        describe={(count) => t('service.months', { count })}
+        onChange={(chosen) => (lastDone ? setInterval(lastDone, chosen) : setDraftMonths(chosen))}
+      />
+    </FieldPair>
+  );
+}
+
+/** With no interval to count from, it asks for the next service's date. */
+function MarkDoneButton({ editor: { deadline, replace } }: { editor: DeadlineEditor }) {
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const today = useToday();
+  const [isPicking, setIsPicking] = useState(false);
+  if (!deadline) return null;
+
+  const months = deadline.serviceIntervalMonths;
+  const markDone = () =>
+    months ? replace(servicedToday(deadline, months, today)) : setIsPicking(true);
+  const pickNext = (dueDate: IsoDate) => {
+    setIsPicking(false);
+    void replace({ ...deadline, lastDoneDate: today, dueDate });
+  };
+
+  return (
+    <>
+      <Button
+        grow
+        variant="success"
+        icon="check"
+        label={t('service.markDone')}
+        onPress={markDone}
+      />
+      {isPicking && (
+        <DatePicker
+          title={t('service.mode')}
+          initialDate={addMonths(today, DEFAULT_SERVICE_MONTHS)}
+          onPick={pickNext}
+          onDismiss={() => setIsPicking(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Row } from '../../../components/layout';
+import type { IsoDate } from '../../../domain/calendar';
+import { formatDate } from '../../../i18n/format';
+
+/** The row appears under the finger, where the second half of a double tap would undo the first. */
+const DOUBLE_TAP_MS = 500;
+
+interface UndoRowProps {
+  subject: string;
+  /** Left out when the deadline was cleared. */
+  dueDate?: IsoDate;
+  onUndo(): Promise<void>;
+}
+
+export function UndoRow({ subject, dueDate, onUndo }: UndoRowProps) {
+  const { t } = useTranslation();
+  const [shownAt] = useState(Date.now);
+  return (
+    <Row spread wrap aria-live="polite">
+      <AppText variant="strong" tone="success">
+        {dueDate ? t('deadline.movedTo', { date: formatDate(dueDate) }) : t('deadline.cleared')}
+      </AppText>
+      <Button
+        variant="link"
+        icon="undo"
+        label={t('deadline.undo')}
+        subject={subject}
+        onPress={() => Date.now() - shownAt >= DOUBLE_TAP_MS && onUndo()}
+      />
+    </Row>
+  );
+}
