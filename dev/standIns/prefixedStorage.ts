@@ -1,0 +1,13 @@
+import type { KeyValueStorage } from '../../src/services/storage/KeyValueStorage';
+
+export function withKeyPrefix(prefix: string, storage: KeyValueStorage): KeyValueStorage {
+  return {
+    getItem: (key) => storage.getItem(prefix + key),
+    setItem: (key, value) => storage.setItem(prefix + key, value),
+    removeItem: (key) => storage.removeItem(prefix + key),
+    async getAllKeys() {
+      const keys = await storage.getAllKeys();
+      return keys.filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length));
+    },
+  };
+}
