@@ -53,5 +53,5 @@ function FakeCamera({
 }
 
 const styles = StyleSheet.create({
-  plate: { alignSelf: 'center', justifyContent: 'center', paddingEnd: 30, borderRadius: 10 },
+  plate: { alignSelf: 'center', alignItems: 'center', paddingEnd: 30, borderRadius: 10 },
 });

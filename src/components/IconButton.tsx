@@ -7,13 +7,14 @@ import { TOUCH_TARGET } from '../theme/tokens';
 
 interface IconButtonProps extends ComponentProps<typeof Touchable> {
   icon: string;
+  size?: number;
   color?: string;
 }
 
-export function IconButton({ icon, color, style, ...rest }: IconButtonProps) {
+export function IconButton({ icon, size = 20, color, style, ...rest }: IconButtonProps) {
   return (
     <Touchable {...rest} style={[styles.round, style]}>
-      <Icon name={icon} size={20} color={color} />
+      <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
 }

@@ -39,7 +39,7 @@ const VehiclePattern = memo(function VehiclePattern() {
             <G
               fill="none"
               stroke={colors.text}
-              strokeOpacity={0.05}
+              strokeOpacity={0.04}
               strokeWidth={2}
               strokeLinejoin="round"
             >

@@ -22,21 +22,19 @@ export function Plate({ plate, series, size = 'small' }: PlateProps) {
   if (series === 'boat') return <Badge icon="anchor" label={isolate(plate)} />;
   const { height, radius, digits } = SIZES[size];
   return (
-    <View style={[plateStyles.ground, { borderRadius: radius }]}>
-      <Text maxFontSizeMultiplier={FIXED_AREA_MAX_SCALE} style={[plateStyles.digits, digits]}>
-        {formatPlate(plate, series)}
-      </Text>
+    <View style={[plateStyles.plate, { borderRadius: radius }]}>
+      <View style={plateStyles.ground}>
+        <Text maxFontSizeMultiplier={FIXED_AREA_MAX_SCALE} style={[plateStyles.digits, digits]}>
+          {formatPlate(plate, series)}
+        </Text>
+      </View>
       <PlateStrip height={height} />
     </View>
   );
 }
 
 export const plateStyles = StyleSheet.create({
-  ground: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    overflow: 'hidden',
-    backgroundColor: BRAND.plate,
-  },
+  plate: { flexDirection: 'row', overflow: 'hidden' },
+  ground: { justifyContent: 'center', backgroundColor: BRAND.plate },
   digits: { fontFamily: FONT.heavy, color: BRAND.plateDigits, writingDirection: 'ltr' },
 });

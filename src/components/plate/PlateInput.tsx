@@ -19,7 +19,7 @@ interface PlateInputProps extends Pick<TextInputProps, 'onSubmitEditing' | 'onEn
 export function PlateInput({ size = 'large', series, value, ...rest }: PlateInputProps) {
   const label = useTranslation().t(`plate.label.${series}`);
   return (
-    <View style={[plateStyles.ground, styles.frame]}>
+    <View style={[plateStyles.plate, styles.frame]}>
       <TextInput
         {...rest}
         value={groupAsTyped(value, series)}
@@ -31,7 +31,13 @@ export function PlateInput({ size = 'large', series, value, ...rest }: PlateInpu
         autoComplete="off"
         // The digits are already as large as a narrow phone can hold.
         allowFontScaling={false}
-        style={[plateStyles.digits, styles.input, SIZES[size], value === '' && styles.placeholder]}
+        style={[
+          plateStyles.ground,
+          plateStyles.digits,
+          styles.input,
+          SIZES[size],
+          value === '' && styles.placeholder,
+        ]}
       />
       <PlateStrip height={SIZES[size].height} />
     </View>

@@ -62,7 +62,7 @@ export const vehicles = {
     leadOff: 'בלי תזכורת',
     leadDays_one: 'יום לפני',
     leadDays_other: '{{count}} ימים לפני',
-    clear: 'הסרה',
+    clear: 'הסרת התאריך',
     cleared: 'התאריך הוסר',
     renewYear: 'חידשתי לשנה',
     renewHalfYear: 'חידשתי לחצי שנה',

@@ -24,7 +24,9 @@ export function AboutAppScreen() {
         <Column gap="xs" style={styles.brand}>
           <Image aria-hidden source={require('../../../assets/icon.png')} style={styles.icon} />
           <Wordmark />
-          <AppText variant="caption" tone="muted">{t('about.version', { version: device.appVersion })}</AppText>
+          <AppText variant="caption" tone="muted">
+            {t('about.version', { version: device.appVersion })}
+          </AppText>
         </Column>
         {topics.map(({ icon, title, text }) => (
           <Card key={title}>

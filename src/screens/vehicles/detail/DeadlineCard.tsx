@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { UndoRow } from './UndoRow';
 import { AppText } from '../../../components/AppText';
 import { Dot } from '../../../components/Bullet';
-import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { SPACE } from '../../../theme/tokens';
 import { Card } from '../../../components/Card';
 import { CountdownBadge } from '../../../components/CountdownBadge';
 import { LeadDaysField } from '../../../components/fields/LeadDaysField';
@@ -29,31 +31,31 @@ export function DeadlineCard({ editor, isAutomatic, actions, children }: Deadlin
   const title = t(`deadlineKind.${kind}`);
   return (
     <Card testID={`deadline-${kind}`}>
-      <Row spread wrap>
-        <Row>
-          <Dot tone={deadline ? countdownTo(deadline.dueDate).tone : 'muted'} size={10} />
-          <AppText role="heading" variant="heading">
-            {title}
-          </AppText>
+      <Row>
+        <Row fill spread wrap>
+          <Row>
+            <Dot tone={deadline ? countdownTo(deadline.dueDate).tone : 'muted'} size={10} />
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+          </Row>
+          {deadline && <CountdownBadge dueDate={deadline.dueDate} />}
         </Row>
-        {deadline && <CountdownBadge dueDate={deadline.dueDate} />}
+        {deadline && !isAutomatic && (
+          <IconButton
+            icon="times"
+            size={15}
+            label={`${t('deadline.clear')}: ${title}`}
+            onPress={editor.clear}
+            style={styles.clear}
+          />
+        )}
       </Row>
       {children}
       {!isAutomatic && undo && (
         <UndoRow subject={title} dueDate={deadline?.dueDate} onUndo={undo} />
       )}
-      {!isAutomatic && !undo && deadline && (
-        <Row wrap gap="md">
-          {actions}
-          <Button
-            variant="quiet"
-            icon="times"
-            label={t('deadline.clear')}
-            subject={title}
-            onPress={editor.clear}
-          />
-        </Row>
-      )}
+      {!isAutomatic && !undo && deadline && <Row wrap>{actions}</Row>}
     </Card>
   );
 }
@@ -70,3 +72,8 @@ export function ReminderField({ editor: { kind, deadline, setLead } }: { editor:
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The touch target reaches into the card's padding, so that the title row stays low.
+  clear: { margin: -SPACE.md, marginStart: -SPACE.sm },
+});

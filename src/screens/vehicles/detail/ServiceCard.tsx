@@ -27,8 +27,7 @@ export function ServiceCard({ vehicle }: { vehicle: Vehicle }) {
 
   function changeMode(mode: 'date' | 'interval') {
     setWantsInterval(mode === 'interval');
-    if (mode === 'date' && deadline?.serviceIntervalMonths)
-      void editor.replace({ ...deadline, serviceIntervalMonths: undefined });
+    if (mode === 'date' && deadline?.serviceIntervalMonths) void editor.setDate(deadline.dueDate);
   }
 
   return (
