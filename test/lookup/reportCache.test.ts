@@ -1,7 +1,7 @@
 import { createInProcessRegistry } from '../../dev/registry/inProcessRegistry';
 import { carRows } from '../../dev/registry/rows';
 import { createSampleMinistry, SAMPLE } from '../../dev/registry/sampleVehicles';
-import { MemoryStorage } from '../../dev/standIns/memoryStorage';
+import { MemoryStorage } from '../support/memoryStorage';
 import { lookUp } from '../../src/services/lookup/lookUp';
 import { createReportCache, MAX_CACHED_REPORTS } from '../../src/services/lookup/reportCache';
 
