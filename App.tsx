@@ -11,11 +11,10 @@ import { useStore } from 'zustand';
 import { createQueryClient } from './src/api/queryClient';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { ToastHost } from './src/components/ToastHost';
-import { AppCoreContext } from './src/hooks/useAppCore';
+import { AppContext, type AppParts } from './src/hooks/useAppCore';
 import { useAppLifecycle } from './src/hooks/useAppLifecycle';
 import { i18n } from './src/i18n/i18n';
 import { Navigator } from './src/navigation/Navigator';
-import type { AppCore } from './src/store/appCore';
 import { PALETTES } from './src/theme/colors';
 import { useFontsSettled } from './src/theme/fonts';
 import { ThemeContext } from './src/theme/theme';
@@ -23,15 +22,16 @@ import { RIGHT_TO_LEFT } from './src/theme/tokens';
 
 void SplashScreen.preventAutoHideAsync();
 
-export function App({ core }: { core: AppCore }) {
+export function App(parts: AppParts) {
+  const { services, core } = parts;
   const [queryClient] = useState(createQueryClient);
   const theme = useStore(core.settings, ({ data }) => data.theme);
   const areFontsSettled = useFontsSettled();
   const isReady = useAppLifecycle(core) && areFontsSettled;
 
   useEffect(() => {
-    core.services.device.applyTheme(theme);
-  }, [core, theme]);
+    services.device.applyTheme(theme);
+  }, [services, theme]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -46,7 +46,7 @@ export function App({ core }: { core: AppCore }) {
         <KeyboardProvider>
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
-              <AppCoreContext value={core}>
+              <AppContext value={parts}>
                 <ThemeContext value={theme}>
                   <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
                   <CrashBoundary>
@@ -54,7 +54,7 @@ export function App({ core }: { core: AppCore }) {
                     <ToastHost />
                   </CrashBoundary>
                 </ThemeContext>
-              </AppCoreContext>
+              </AppContext>
             </QueryClientProvider>
           </I18nextProvider>
         </KeyboardProvider>

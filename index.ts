@@ -15,8 +15,7 @@ import { createAppCore } from './src/store/appCore';
 import { createAndroidWidget } from './src/widget/androidWidget';
 import { createIosWidget } from './src/widget/iosWidget';
 
-// One core serves the screens and the background task, so that their writes stay in order.
-const core = createAppCore({
+const services = {
   registry: createRegistry({ appVersion: phoneDevice.appVersion }),
   storage: AsyncStorage,
   reminders: createPhoneReminders(),
@@ -25,9 +24,12 @@ const core = createAppCore({
   sharing: phoneSharing,
   device: phoneDevice,
   DatePicker: PhoneDatePicker,
-});
+};
+
+// One core serves the screens and the background task, so that their writes stay in order.
+const core = createAppCore(services);
 
 // If the system refuses the task, the app still syncs whenever it is opened.
 startBackgroundSync(core.sync).catch(console.warn);
 
-registerRootComponent(() => createElement(App, { core }));
+registerRootComponent(() => createElement(App, { services, core }));

@@ -14,7 +14,7 @@ const BROWSER_DIRECTION = { dir: 'rtl' };
 function DevApp() {
   return (
     <View {...BROWSER_DIRECTION} style={StyleSheet.absoluteFill}>
-      <App core={core} />
+      <App services={devServices} core={core} />
       <DevPanel core={core} />
     </View>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppCore } from './useAppCore';
+import { useAppCore, useServices } from './useAppCore';
 import { useReportedSave } from './useReportedSave';
 import { useToast } from './useToast';
 import {
@@ -13,17 +13,21 @@ import {
 } from '../domain/backup/backupFile';
 import type { RestorePlan } from '../domain/backup/restore';
 import { dateInJerusalem } from '../domain/jerusalem';
+import type { Sharing } from '../services/sharing/Sharing';
 import { TooLargeError } from '../services/storage/storedFormat';
-import type { AppCore } from '../store/appCore';
+import type { GarageStore } from '../store/garageStore';
 
 export type RestorePreview =
   | { ok: true; backup: Backup; plan: RestorePlan }
   | { ok: false; problem: BackupProblem | 'listTooLarge' | 'unreadable' };
 
 /** Null when the user picks no file. */
-async function previewPickedFile({ services, garage }: AppCore): Promise<RestorePreview | null> {
+async function previewPickedFile(
+  sharing: Sharing,
+  garage: GarageStore,
+): Promise<RestorePreview | null> {
   try {
-    const file = await services.sharing.pickFile();
+    const file = await sharing.pickFile();
     if (!file) return null;
     if (isTooLargeForBackup(file.sizeBytes)) return { ok: false, problem: 'fileTooLarge' };
     const parsed = parseBackup(await file.readText());
@@ -35,8 +39,8 @@ async function previewPickedFile({ services, garage }: AppCore): Promise<Restore
 
 export function useBackup() {
   const { t } = useTranslation();
-  const core = useAppCore();
-  const { garage, settings, reminders, services } = core;
+  const { garage, settings, reminders, sync } = useAppCore();
+  const { sharing } = useServices();
   const toast = useToast();
   const reportedSave = useReportedSave();
   const [preview, setPreview] = useState<RestorePreview | null>(null);
@@ -44,7 +48,7 @@ export function useBackup() {
   async function share() {
     const now = new Date();
     const text = writeBackup(garage.getState().data, settings.getState().data, now);
-    await services.sharing
+    await sharing
       .shareJsonFile(`betokef-backup-${dateInJerusalem(now)}.json`, text)
       .catch(() => toast('danger', t('failure.share')));
   }
@@ -59,13 +63,13 @@ export function useBackup() {
       .catch(() => toast('danger', t('backup.preferencesFailed')));
     void reminders.requestPermissionIfFirstDeadline();
     // The file may be older than the vehicles' last tests.
-    void core.sync();
+    void sync();
   }
 
   return {
     share,
     preview,
-    pickFile: async () => setPreview(await previewPickedFile(core)),
+    pickFile: async () => setPreview(await previewPickedFile(sharing, garage)),
     dismissPreview: () => setPreview(null),
     restore,
   };

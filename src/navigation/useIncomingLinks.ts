@@ -2,12 +2,13 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { parseLink, type Destination } from '../domain/links';
-import { useAppCore } from '../hooks/useAppCore';
+import { useAppCore, useServices } from '../hooks/useAppCore';
 import type { StackRoutes } from '../screens/routes';
 
 /** Opens the vehicle that a widget's link or a notification names, or else My Vehicles. */
 export function useIncomingLinks(navigation: NavigationContainerRef<StackRoutes> | null): void {
-  const { garage, services } = useAppCore();
+  const { garage } = useAppCore();
+  const services = useServices();
 
   useEffect(() => {
     if (!navigation) return;

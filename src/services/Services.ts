@@ -17,15 +17,19 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
-/** Everything that reaches outside the app. An entry point builds these and hands them in. */
-export interface Services {
+/** What the app needs with no screen mounted. */
+export interface CoreServices {
   registry: Registry;
   storage: KeyValueStorage;
   reminders: Reminders;
   widget: HomeWidget;
+  device: Device;
+}
+
+/** Everything that reaches outside the app. An entry point builds these and hands them in. */
+export interface Services extends CoreServices {
   scanner: Scanner;
   sharing: Sharing;
-  device: Device;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -7,12 +7,12 @@ import { createScreenStore } from './screenStore';
 import { buildWidgetSnapshot } from '../domain/garage/widgetSnapshot';
 import { createReportCache } from '../services/lookup/reportCache';
 import { createQueue } from '../services/queue';
-import type { Services } from '../services/Services';
+import type { CoreServices } from '../services/Services';
 
 export type AppCore = ReturnType<typeof createAppCore>;
 
 /** The app without its screens. The background task uses it with no React tree. */
-export function createAppCore(services: Services) {
+export function createAppCore(services: CoreServices) {
   const settings = createSavedStore(services.storage, SAVED_SETTINGS);
   const history = createSavedStore(services.storage, SAVED_HISTORY);
   const garage = createGarageStore(services, settings);
@@ -64,7 +64,6 @@ export function createAppCore(services: Services) {
   }
 
   return {
-    services,
     settings,
     history,
     garage,

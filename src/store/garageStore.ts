@@ -7,14 +7,17 @@ import { identityOf, type Vehicle } from '../domain/garage/vehicle';
 import { saveDraft, type VehicleDraft } from '../domain/garage/vehicleDraft';
 import { dateInJerusalem } from '../domain/jerusalem';
 import type { Settings } from '../domain/settings';
-import type { Services } from '../services/Services';
+import type { CoreServices } from '../services/Services';
 import { encode } from '../services/storage/storedFormat';
 
 export type VehicleEdit = (vehicle: Vehicle, context: EditContext) => Vehicle;
 export type GarageStore = ReturnType<typeof createGarageStore>;
 
 /** The owner's vehicles. Each change applies to the latest list, so none undoes another. */
-export function createGarageStore({ storage, device }: Services, settings: SavedStore<Settings>) {
+export function createGarageStore(
+  { storage, device }: CoreServices,
+  settings: SavedStore<Settings>,
+) {
   const store = createSavedStore(storage, SAVED_VEHICLES);
 
   function update(change: (vehicles: Vehicle[], context: EditContext) => Vehicle[]) {

@@ -36,8 +36,8 @@ const light = {
     accent: '#FEF5DC',
     success: '#E8F9EE',
     warning: '#FFF1E5',
-    danger: '#FDECEC',
-    muted: '#EBEDF0',
+    danger: '#FEF1F1',
+    muted: '#F1F4F8',
   },
 } as const;
 

@@ -1,14 +1,14 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import AndroidDateDialog from '@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
+import { createFakePhone } from './fakePhone';
+import { NOW } from './vehicles';
 import { App } from '../../App';
 import { FakeScanner } from '../../dev/standIns/fakeScanner';
 import { PhoneDatePicker } from '../../src/components/fields/PhoneDatePicker';
 import { createAppCore } from '../../src/store/appCore';
-import { createFakePhone } from './fakePhone';
-import { NOW } from './vehicles';
 
 /** Long enough for a screen's transition to end. */
 const SETTLE_MS = 700;
@@ -16,8 +16,6 @@ const appStateListeners = new Set();
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
-  jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
-  jest.spyOn(DateTimePickerAndroid, 'dismiss').mockResolvedValue(true);
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -48,7 +46,7 @@ async function settle() {
 
 /** Starts the whole app from cold. */
 export async function launch(phone = aPhone()) {
-  render(<App core={createAppCore(phone)} />);
+  render(<App services={phone} core={createAppCore(phone)} />);
   await settle();
   return phone;
 }
@@ -100,14 +98,14 @@ export async function openVehicle(vehicle, phone = aPhone([vehicle])) {
 
 /** Opens the system's date picker with this button, and picks a date in it. */
 export async function pickDate(buttonName, isoDate) {
-  await tap(buttonName);
-  const date = new Date(`${isoDate}T12:00`);
+  const timestamp = Date.parse(`${isoDate}T12:00`);
   if (Platform.OS === 'android') {
-    act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
-    await settle();
+    AndroidDateDialog.open.mockResolvedValueOnce({ action: 'dateSetAction', timestamp });
+    await tap(buttonName);
   } else {
+    await tap(buttonName);
     fireEvent(screen.UNSAFE_getByType('RNDateTimePicker'), 'change', {
-      nativeEvent: { timestamp: date.getTime() },
+      nativeEvent: { timestamp },
     });
     await tap('אישור');
   }
@@ -119,6 +117,6 @@ export async function pickOption(label, optionText) {
     .UNSAFE_getAllByType(Picker)
     .find(({ props }) => props.accessibilityLabel.startsWith(label));
   const index = picker.props.children.findIndex(({ props }) => props.label === optionText);
-  act(() => picker.props.onValueChange(picker.props.children[index].props.value, index));
+  act(() => void picker.props.onValueChange(picker.props.children[index].props.value, index));
   await (Platform.OS === 'ios' ? tap('אישור') : settle());
 }

@@ -1,3 +1,5 @@
+import { MemoryStorage } from './memoryStorage';
+import { TODAY } from './vehicles';
 import { createInProcessRegistry } from '../../dev/registry/inProcessRegistry';
 import { createSampleMinistry } from '../../dev/registry/sampleVehicles';
 import { FakeDevice } from '../../dev/standIns/fakeDevice';
@@ -6,8 +8,6 @@ import { FakeWidget } from '../../dev/standIns/fakeWidget';
 import type { Vehicle } from '../../src/domain/garage/vehicle';
 import { encode } from '../../src/services/storage/storedFormat';
 import { SAVED_VEHICLES } from '../../src/store/savedValues';
-import { MemoryStorage } from './memoryStorage';
-import { TODAY } from './vehicles';
 
 /** The stand-ins that outlive a restart of the app, with these vehicles already stored. */
 export function createFakePhone(vehicles: Vehicle[] = []) {

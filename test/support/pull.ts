@@ -3,9 +3,9 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
+import { wait } from './app';
 import { CAR_WIDTH } from '../../src/components/pullToRefresh/Car';
 import { SPACE } from '../../src/theme/tokens';
-import { wait } from './app';
 
 function visiblePullDetector() {
   let node = screen.getByRole('button', { name: 'רענון' });

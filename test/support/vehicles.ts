@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { setDateByHand } from '../../src/domain/garage/deadlineEdits';
-import { saveDraft } from '../../src/domain/garage/vehicleDraft';
 import type { DeadlineKind } from '../../src/domain/garage/deadline';
+import { setDateByHand } from '../../src/domain/garage/deadlineEdits';
 import type { EditContext } from '../../src/domain/garage/deadlineEdits';
 import type { Vehicle } from '../../src/domain/garage/vehicle';
+import { saveDraft } from '../../src/domain/garage/vehicleDraft';
 import type { VehicleDraft } from '../../src/domain/garage/vehicleDraft';
 
 /** Noon in Jerusalem. */

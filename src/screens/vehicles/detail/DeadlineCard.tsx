@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { UndoRow } from './UndoRow';
 import { AppText } from '../../../components/AppText';
 import { Dot } from '../../../components/Bullet';
-import { IconButton } from '../../../components/IconButton';
-import { SPACE } from '../../../theme/tokens';
 import { Card } from '../../../components/Card';
 import { CountdownBadge } from '../../../components/CountdownBadge';
 import { LeadDaysField } from '../../../components/fields/LeadDaysField';
+import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout';
 import { useCountdown } from '../../../hooks/useCountdown';
 import type { DeadlineEditor } from '../../../hooks/useDeadline';
+import { SPACE } from '../../../theme/tokens';
 
 interface DeadlineCardProps {
   editor: DeadlineEditor;
