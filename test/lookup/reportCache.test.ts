@@ -1,9 +1,9 @@
 import { createInProcessRegistry } from '../../dev/registry/inProcessRegistry';
 import { carRows } from '../../dev/registry/rows';
 import { createSampleMinistry, SAMPLE } from '../../dev/registry/sampleVehicles';
-import { MemoryStorage } from '../support/memoryStorage';
 import { lookUp } from '../../src/services/lookup/lookUp';
 import { createReportCache, MAX_CACHED_REPORTS } from '../../src/services/lookup/reportCache';
+import { MemoryStorage } from '../support/memoryStorage';
 
 const HOUR_MS = 3_600_000;
 let ministry;
