@@ -11,7 +11,7 @@ import { dateInJerusalem } from '../src/domain/jerusalem';
 import { parseLink, type Destination } from '../src/domain/links';
 import type { AppCore } from '../src/store/appCore';
 import { PALETTES } from '../src/theme/colors';
-import { widgetContent } from '../src/widget/widgetContent';
+import { countedFrom, widgetContent } from '../src/widget/widgetContent';
 
 const { reminders, scanner, widget } = devServices;
 
@@ -54,7 +54,7 @@ export function DevPanel({ core }: { core: AppCore }) {
   }
 
   const widgetRows = widget.snapshot
-    ? widgetContent(widget.snapshot, dateInJerusalem(new Date())).rows
+    ? countedFrom(dateInJerusalem(new Date()), widgetContent(widget.snapshot)).rows
     : [];
   return (
     <Modal onRequestClose={toggle}>

@@ -23,7 +23,16 @@ export function formatShekels(amount: number): string {
   return `₪${formatNumber(amount)}`;
 }
 
+/** Every save words some three hundred countdowns for the widget, and plurals are slow. */
+const daysLeftWords = new Map<number, string>();
+
 export function formatDaysLeft(days: number): string {
+  const words = daysLeftWords.get(days) ?? wordDaysLeft(days);
+  daysLeftWords.set(days, words);
+  return words;
+}
+
+function wordDaysLeft(days: number): string {
   if (days === 0) return t('units.today');
   return days > 0 ? t('units.inDays', { count: days }) : t('units.daysLate', { count: -days });
 }

@@ -5,7 +5,7 @@ import {
 } from 'react-native-android-widget';
 
 import { MediumAndroidWidget, SmallAndroidWidget } from './AndroidWidgetView';
-import { widgetContent } from './widgetContent';
+import { countedFrom, widgetContent } from './widgetContent';
 import { widgetSnapshotSchema, type WidgetSnapshot } from '../domain/garage/widgetSnapshot';
 import { dateInJerusalem } from '../domain/jerusalem';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
@@ -21,7 +21,8 @@ const FORMAT = { version: 1, schema: widgetSnapshotSchema };
 
 function viewOf(snapshot: Omit<WidgetSnapshot, 'updatedAt'>, { widgetName, height }: WidgetInfo) {
   const View = widgetName === MEDIUM ? MediumAndroidWidget : SmallAndroidWidget;
-  return <View content={widgetContent(snapshot, dateInJerusalem(new Date()))} height={height} />;
+  const content = countedFrom(dateInJerusalem(new Date()), widgetContent(snapshot));
+  return <View content={content} height={height} />;
 }
 
 /** Call it at module scope of the entry file: Android starts the app just to redraw a widget. */

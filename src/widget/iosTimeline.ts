@@ -1,4 +1,4 @@
-import { widgetContent } from './widgetContent';
+import { countedFrom, widgetContent } from './widgetContent';
 import { addDays } from '../domain/calendar';
 import type { WidgetSnapshot } from '../domain/garage/widgetSnapshot';
 import { dateInJerusalem, instantInJerusalem } from '../domain/jerusalem';
@@ -9,7 +9,8 @@ const COUNTDOWN_DAYS = 90;
 export function iosTimeline(snapshot: WidgetSnapshot) {
   const now = new Date(snapshot.updatedAt);
   const today = dateInJerusalem(now);
-  const entries = [{ date: now, props: widgetContent(snapshot, today) }];
+  const content = widgetContent(snapshot);
+  const entries = [{ date: now, props: countedFrom(today, content) }];
   if (snapshot.items.length === 0) return entries;
 
   for (let daysAhead = 1; daysAhead <= COUNTDOWN_DAYS; daysAhead++) {
@@ -18,7 +19,7 @@ export function iosTimeline(snapshot: WidgetSnapshot) {
     const isLast = daysAhead === COUNTDOWN_DAYS;
     entries.push({
       date: instantInJerusalem(day, 0),
-      props: widgetContent(snapshot, isLast ? null : day),
+      props: isLast ? content : countedFrom(day, content),
     });
   }
   return entries;

@@ -7,25 +7,41 @@ import { t } from '../i18n/i18n';
 import { PALETTES } from '../theme/colors';
 import { URGENCY_TONES } from '../theme/urgency';
 
-export type WidgetContent = ReturnType<typeof widgetContent>;
-export type WidgetRow = WidgetContent['rows'][number];
+type Color = `#${string}`;
+
+export interface WidgetRow {
+  name: string;
+  kind: string;
+  dueDate: IsoDate;
+  date: string;
+  countdown: string;
+  color: Color;
+  link: string;
+}
+
+/** All that a widget draws, as finished text. It holds no null, which iOS cannot store. */
+export interface WidgetContent {
+  appName: string;
+  emptyText: string;
+  link: string;
+  rows: WidgetRow[];
+  colors: Record<'page' | 'text' | 'muted' | 'accent', Color>;
+}
 
 const colors = PALETTES.dark;
 
-/**
- * All that a widget draws on a given day, as finished text. With no day, it has no countdown.
- * It holds no null, which iOS cannot keep in the app group.
- */
-export function widgetContent(
-  { items, hasVehicles }: Omit<WidgetSnapshot, 'updatedAt'>,
-  day: IsoDate | null,
-) {
+/** What is true on any day: the dates, with no countdown. */
+export function widgetContent({
+  items,
+  hasVehicles,
+}: Omit<WidgetSnapshot, 'updatedAt'>): WidgetContent {
   const rows = items.map(({ vehicleId, nickname, kind, dueDate }) => ({
     name: nickname,
     kind: t(`deadlineKind.${kind}`),
+    dueDate,
     date: formatDate(dueDate),
-    countdown: day ? formatDaysLeft(daysBetween(day, dueDate)) : '',
-    color: day ? colors[URGENCY_TONES[urgencyOf(dueDate, day)]] : colors.muted,
+    countdown: '',
+    color: colors.muted,
     link: vehicleLink(vehicleId),
   }));
   return {
@@ -35,4 +51,13 @@ export function widgetContent(
     rows,
     colors: { page: colors.page, text: colors.text, muted: colors.muted, accent: colors.accent },
   };
+}
+
+export function countedFrom(day: IsoDate, content: WidgetContent): WidgetContent {
+  const rows = content.rows.map((row) => ({
+    ...row,
+    countdown: formatDaysLeft(daysBetween(day, row.dueDate)),
+    color: colors[URGENCY_TONES[urgencyOf(row.dueDate, day)]],
+  }));
+  return { ...content, rows };
 }

@@ -1,6 +1,6 @@
 import { formatDate, formatDaysLeft, isolate } from '../../i18n/format';
 import { t } from '../../i18n/i18n';
-import { addDays, compareDates, type IsoDate } from '../calendar';
+import { addDays, daysBetween, type IsoDate } from '../calendar';
 import { dateInJerusalem, instantInJerusalem } from '../jerusalem';
 import type { Deadline } from './deadline';
 import { vehicleName, type Vehicle } from './vehicle';
@@ -26,8 +26,8 @@ export interface ReminderPlan {
 
 interface Occasion {
   id: string;
-  day: IsoDate;
-  daysLeft: number;
+  daysFromToday: number;
+  daysBeforeDue: number;
   deadline: Deadline;
   vehicle: Vehicle;
 }
@@ -35,47 +35,61 @@ interface Occasion {
 /** Says which reminders should exist now. `hour` is the hour in Jerusalem. */
 export function planReminders(vehicles: Vehicle[], hour: number, now: Date): ReminderPlan {
   const today = dateInJerusalem(now);
-  const todaysTime = instantInJerusalem(today, hour);
-  const firstDay = todaysTime > now ? today : addDays(today, 1);
+  const timeOf = ({ daysFromToday }: Occasion) =>
+    instantInJerusalem(addDays(today, daysFromToday), hour);
+  const hasHourPassed = instantInJerusalem(today, hour) <= now;
 
-  const occasions = vehicles.flatMap(occasionsOf);
-  const ahead = occasions.filter(({ day }) => day >= firstDay).sort(soonestFirst);
-  const upcoming = ahead.slice(0, MAX_REMINDERS).map((occasion) => reminderFor(occasion, hour));
+  const occasions = vehicles.flatMap((vehicle) => occasionsOf(vehicle, today));
+  const ahead = occasions
+    .filter(({ daysFromToday }) => daysFromToday >= (hasHourPassed ? 1 : 0))
+    .sort(soonestFirst);
+  const upcoming = ahead
+    .slice(0, MAX_REMINDERS)
+    .map((occasion) => reminderFor(occasion, timeOf(occasion)));
   const last = upcoming.at(-1);
   if (last && ahead.length > MAX_REMINDERS) upcoming.push(openTheAppAfter(last));
 
   const earlierToday = occasions
-    .filter(({ day }) => day === today && day < firstDay)
-    .map(({ id }) => ({ id, fireAt: todaysTime }));
+    .filter(({ daysFromToday }) => daysFromToday === 0 && hasHourPassed)
+    .map((occasion) => ({ id: occasion.id, fireAt: timeOf(occasion) }));
   return { upcoming, earlierToday };
 }
 
-function occasionsOf(vehicle: Vehicle): Occasion[] {
-  return vehicle.deadlines.flatMap((deadline) => {
+function occasionsOf(vehicle: Vehicle, today: IsoDate): Occasion[] {
+  const occasions: Occasion[] = [];
+  for (const deadline of vehicle.deadlines) {
     const { id, dueDate, leadDays } = deadline;
-    if (leadDays === 0) return [];
-    return [
-      { id: `${id}:lead`, day: addDays(dueDate, -leadDays), daysLeft: leadDays, deadline, vehicle },
-      { id: `${id}:due`, day: dueDate, daysLeft: 0, deadline, vehicle },
-    ];
-  });
+    if (leadDays === 0) continue;
+    const dueIn = daysBetween(today, dueDate);
+    occasions.push(
+      {
+        id: `${id}:lead`,
+        daysFromToday: dueIn - leadDays,
+        daysBeforeDue: leadDays,
+        deadline,
+        vehicle,
+      },
+      { id: `${id}:due`, daysFromToday: dueIn, daysBeforeDue: 0, deadline, vehicle },
+    );
+  }
+  return occasions;
 }
 
-/** Ties go by id, so that which reminders make the cut does not depend on the order of the list. */
+/** Ties go by id, so that which reminders make the cut does not depend on the list's order. */
 function soonestFirst(a: Occasion, b: Occasion): number {
-  return compareDates(a.day, b.day) || (a.id < b.id ? -1 : 1);
+  return a.daysFromToday - b.daysFromToday || (a.deadline.id < b.deadline.id ? -1 : 1);
 }
 
 function reminderFor(
-  { id, day, daysLeft, deadline, vehicle }: Occasion,
-  hour: number,
+  { id, daysBeforeDue, deadline, vehicle }: Occasion,
+  fireAt: Date,
 ): PlannedReminder {
   return {
     id,
-    fireAt: instantInJerusalem(day, hour),
+    fireAt,
     title: `${t(`deadlineKind.${deadline.kind}`)} · ${isolate(vehicleName(vehicle))}`,
     body: t(`notification.due.${deadline.kind}`, {
-      when: formatDaysLeft(daysLeft),
+      when: formatDaysLeft(daysBeforeDue),
       date: formatDate(deadline.dueDate),
     }),
     vehicleId: vehicle.id,
