@@ -1,23 +1,29 @@
-import { HStack, Link, Spacer, Text, VStack } from '@expo/ui/swift-ui';
-import {
-  containerBackground,
-  font,
-  foregroundStyle,
-  lineLimit,
-  minimumScaleFactor,
-  widgetURL,
-} from '@expo/ui/swift-ui/modifiers';
+import type * as SwiftUI from '@expo/ui/swift-ui';
+import type * as Modifiers from '@expo/ui/swift-ui/modifiers';
 import type { WidgetEnvironment } from 'expo-widgets';
 
 import type { WidgetContent } from './widgetContent';
 
+// These are globals of the widget's engine. Importing them would crash Android, which has no @expo/ui.
+declare const { HStack, Link, Spacer, Text, VStack }: typeof SwiftUI;
+declare const { containerBackground, font, foregroundStyle }: typeof Modifiers;
+declare const { lineLimit, minimumScaleFactor, widgetURL }: typeof Modifiers;
+
 /**
  * Babel turns this function into text, which the widget runs in an engine of its own. It can use
- * its arguments and the imports from @expo/ui, and nothing else. The system picks the direction,
- * so the layout reads well both ways.
+ * its arguments and the globals above, and nothing else. The system picks the direction, so the
+ * layout reads well both ways.
  */
 export function IosWidgetView(content: WidgetContent, environment: WidgetEnvironment) {
   'widget';
+  // The system draws its placeholder with no content, so the navy is spelled out here.
+  if (!content.rows)
+    return (
+      <VStack modifiers={[containerBackground('#0D1527', 'widget')]}>
+        <Spacer />
+      </VStack>
+    );
+
   const { rows, colors } = content;
   const nearest = rows[0];
   const frame = [containerBackground(colors.page, 'widget'), widgetURL(content.link)];

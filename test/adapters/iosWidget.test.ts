@@ -9,9 +9,6 @@ import { createIosWidget } from '../../src/widget/iosWidget';
 import { aBoat, aListedCar, NOW } from '../support/vehicles';
 
 jest.mock('expo-widgets', () => ({ createWidget: jest.fn() }));
-// The view is only text in the app. The widget's own runtime supplies these two.
-jest.mock('@expo/ui/swift-ui', () => ({}));
-jest.mock('@expo/ui/swift-ui/modifiers', () => ({}));
 
 const boat = aBoat('2027-01-12', { nickname: 'גלית' });
 const car = aListedCar('2027-03-01');
@@ -46,7 +43,7 @@ function draw({ props }, widgetFamily) {
   return {
     texts: views.flatMap(({ text }) => text || []),
     links: views.flatMap(({ destination }) => destination ?? []),
-    widgetUrl: views[0].modifiers.find(({ $type }) => $type === 'widgetURL').url,
+    widgetUrl: views[0].modifiers.find(({ $type }) => $type === 'widgetURL')?.url,
   };
 }
 
@@ -92,4 +89,9 @@ test('no vehicles is a single entry', async () => {
 
 test('no entry holds a null, which the app group cannot store', async () => {
   expect(JSON.stringify(await timelineOf([car, boat]))).not.toContain('null');
+});
+
+test("the system's placeholder, which has no content, draws without failing", async () => {
+  await timelineOf([]);
+  expect(draw({ props: {} }, 'systemSmall').texts).toEqual([]);
 });

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { describe, test } from 'node:test';
 
-// These read what `npx expo prebuild --no-install` has generated.
+// These read what `npx expo export` and `npx expo prebuild --no-install` have generated.
 const read = (file) => readFileSync(file, 'utf8');
 
 describe('the iOS project', () => {
@@ -58,6 +58,12 @@ describe('the Android project', () => {
 
   test('forces right-to-left', () => {
     assert.match(read(`${resources}/values/strings.xml`), /ExpoLocalization_forcesRTL[^>]*>true/);
+  });
+
+  test('has a bundle that does not ask for @expo/ui, which is not linked', () => {
+    const folder = 'dist/_expo/static/js/android';
+    const [bundle] = readdirSync(folder);
+    assert.equal(read(`${folder}/${bundle}`).includes('ExpoUI'), false);
   });
 
   test('declares only the permissions that it uses', () => {
