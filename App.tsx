@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -38,6 +39,7 @@ export function App(parts: AppParts) {
   }, [isReady]);
 
   if (!isReady) return null;
+  const systemIcons = theme === 'dark' ? 'light' : 'dark';
   return (
     <GestureHandlerRootView
       style={[RIGHT_TO_LEFT, { flex: 1, backgroundColor: PALETTES[theme].page }]}
@@ -48,7 +50,8 @@ export function App(parts: AppParts) {
             <QueryClientProvider client={queryClient}>
               <AppContext value={parts}>
                 <ThemeContext value={theme}>
-                  <StatusBar style={theme === 'dark' ? 'light' : 'dark'} />
+                  <StatusBar style={systemIcons} />
+                  <NavigationBar style={systemIcons} />
                   <CrashBoundary>
                     <Navigator />
                     <ToastHost />

@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Column, Row } from './layout';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
 import { RADIUS, SPACE, TYPE } from '../theme/tokens';
@@ -16,13 +17,16 @@ interface BannerProps {
   title: string;
   body?: string;
   action?: Action;
+  /** For the outcome of what the user just did: a screen reader says it as it appears. */
+  announce?: boolean;
 }
 
-export function Banner({ tone, icon, title, body, action }: BannerProps) {
+export function Banner({ tone, icon, title, body, action, announce }: BannerProps) {
+  useAnnouncement(announce ? [title, body].join('\n') : undefined);
   const colors = useColors();
   const look = { backgroundColor: colors.tint[tone], borderColor: colors[tone] + OUTLINE_ALPHA };
   return (
-    <Row gap="md" aria-live="polite" style={[styles.banner, look]}>
+    <Row gap="md" style={[styles.banner, look]}>
       <View style={styles.icon}>
         <Icon name={icon} tone={tone} />
       </View>

@@ -30,7 +30,11 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       animationType="fade"
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, RIGHT_TO_LEFT]}>
+      <View
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, RIGHT_TO_LEFT]}
+      >
         <KeyboardAvoidingView behavior="padding" style={styles.bottom}>
           {/* A screen reader uses the close button instead. */}
           <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />

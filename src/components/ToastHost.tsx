@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -19,7 +19,6 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => screen.setState({ toast: null }), SHOWN_FOR_MS[toast.tone]);
     return () => clearTimeout(timer);
   }, [screen, toast]);
@@ -27,7 +26,7 @@ export function ToastHost() {
   if (!toast) return null;
   return (
     <View style={[styles.toast, { top }]}>
-      <Banner tone={toast.tone} icon={ICONS[toast.tone]} title={toast.message} />
+      <Banner announce tone={toast.tone} icon={ICONS[toast.tone]} title={toast.message} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInForeground } from './useAppState';
 import { dateInJerusalem } from '../domain/jerusalem';
 import type { AppCore } from '../store/appCore';
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from './useAppCore';
-import { useIsInForeground } from './useIsInForeground';
+import { useIsInForeground } from './useAppState';
 import type { Permission } from '../services/permission';
 
 /** Prompts once, and reads the permission again on each return from the phone's settings. */

@@ -54,3 +54,8 @@ export function joinFacts(...parts: (string | number | null | false | undefined)
     .map((part) => isolate(String(part)))
     .join(' · ');
 }
+
+/** Android lays a paragraph out by its first letter, which in the ministry's text may be Latin. */
+export function asHebrewParagraph(text: string): string {
+  return `\u200f${text}`;
+}

@@ -21,7 +21,7 @@ export const TYPE = {
   finePrint: { fontFamily: FONT.regular, fontSize: 12, lineHeight: 16 },
 } as const;
 
-/** How far text may grow where the space cannot: on a plate, and in a fixed bar. */
+/** How far text may grow where the space cannot, as in a fixed bar. */
 export const FIXED_AREA_MAX_SCALE = 1.25;
 
 /** For the root view and every modal. The first launch can start before the app is forced to RTL. */

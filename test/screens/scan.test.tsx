@@ -42,9 +42,9 @@ test('the torch button switches the torch', async () => {
   expect(screen.UNSAFE_getByType(phone.scanner.Camera).props.isTorchOn).toBe(true);
 });
 
-test('the camera stops in the background', async () => {
+test.each(['inactive', 'background'])('the camera stops when the app is %s', async (state) => {
   await openScan();
-  await setAppState('background');
+  await setAppState(state);
   expect(camera()).toBeNull();
 });
 

@@ -16,6 +16,7 @@ const appStateListeners = new Set();
 
 beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
+  AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -57,6 +58,7 @@ export async function restart(phone) {
 }
 
 export async function setAppState(state) {
+  AppState.currentState = state;
   act(() => [...appStateListeners].forEach((listener) => listener(state)));
   await settle();
 }

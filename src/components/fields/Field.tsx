@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { themedStyles, useColors } from '../../theme/theme';
 import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -32,9 +32,7 @@ export function Field({ label, error, children }: FieldProps & { children: React
 
 export function FieldError({ message, color }: { message?: string; color?: string }) {
   const { danger } = useColors();
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -3,13 +3,13 @@ import { StyleSheet, Text, View } from 'react-native';
 import { formatPlate, type Series } from '../../domain/plate';
 import { isolate } from '../../i18n/format';
 import { BRAND } from '../../theme/colors';
-import { FIXED_AREA_MAX_SCALE, FONT } from '../../theme/tokens';
+import { FONT } from '../../theme/tokens';
 import { Badge } from '../Badge';
 import { PlateStrip } from './PlateStrip';
 
 const SIZES = {
-  small: { height: 26, radius: 5, digits: { fontSize: 14, lineHeight: 20, paddingHorizontal: 7 } },
-  large: { height: 48, radius: 8, digits: { fontSize: 27, lineHeight: 38, paddingHorizontal: 14 } },
+  small: { height: 26, radius: 5, digits: { fontSize: 14, paddingHorizontal: 7 } },
+  large: { height: 48, radius: 8, digits: { fontSize: 27, paddingHorizontal: 14 } },
 };
 
 interface PlateProps {
@@ -22,9 +22,10 @@ export function Plate({ plate, series, size = 'small' }: PlateProps) {
   if (series === 'boat') return <Badge icon="anchor" label={isolate(plate)} />;
   const { height, radius, digits } = SIZES[size];
   return (
-    <View style={[plateStyles.plate, { borderRadius: radius }]}>
+    <View style={[plateStyles.plate, { height, borderRadius: radius }]}>
       <View style={plateStyles.ground}>
-        <Text maxFontSizeMultiplier={FIXED_AREA_MAX_SCALE} style={[plateStyles.digits, digits]}>
+        {/* A plate is a picture of fixed proportions. */}
+        <Text allowFontScaling={false} style={[plateStyles.digits, digits]}>
           {formatPlate(plate, series)}
         </Text>
       </View>

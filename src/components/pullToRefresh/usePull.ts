@@ -31,8 +31,9 @@ export function usePull(onRefresh: () => Promise<void>) {
     void Promise.all([refresh(), shortestWait]).finally(() => setIsRefreshing(false));
   }, [isRefreshing, pull]);
 
+  // By default, Android would stop a scroll dead when the finger leaves the page.
   const scroll = useMemo(
-    () => ({ gesture: Gesture.Native(), offset: scrollOffset }),
+    () => ({ gesture: Gesture.Native().shouldCancelWhenOutside(false), offset: scrollOffset }),
     [scrollOffset],
   );
 

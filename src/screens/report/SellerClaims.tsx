@@ -102,6 +102,7 @@ function Verdict({ subject, check }: { subject: 'km' | 'hand'; check: ClaimCheck
   if (check.verdict === 'unknown') {
     return (
       <Banner
+        announce
         tone="muted"
         icon="question-circle"
         title={title}
@@ -114,6 +115,7 @@ function Verdict({ subject, check }: { subject: 'km' | 'hand'; check: ClaimCheck
   if (check.verdict === 'fits') {
     return (
       <Banner
+        announce
         tone="success"
         icon="check-circle"
         title={title}
@@ -128,6 +130,7 @@ function Verdict({ subject, check }: { subject: 'km' | 'hand'; check: ClaimCheck
       : t('ownership.owners', { count: check.difference });
   return (
     <Banner
+      announce
       tone="danger"
       icon="times-circle"
       title={title}

@@ -6,6 +6,7 @@ import { Column } from '../../components/layout';
 import { Plate } from '../../components/plate/Plate';
 import { Touchable } from '../../components/Touchable';
 import { formatPlate } from '../../domain/plate';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PlateScan } from '../../hooks/usePlateScan';
 
 interface ScanStatusProps {
@@ -16,8 +17,9 @@ interface ScanStatusProps {
 /** What the scan is doing, or the readings that it offers for a tap. */
 export function ScanStatus({ scan: { phase, offers }, onPlate }: ScanStatusProps) {
   const { t } = useTranslation();
+  useAnnouncement(t(offers.length > 0 ? 'scan.tapOffer' : `scan.${phase}`));
   return (
-    <Column gap="sm" aria-live="polite" style={styles.status}>
+    <Column gap="sm" style={styles.status}>
       <AppText variant="heading" centred>
         {t(`scan.${phase}`)}
       </AppText>

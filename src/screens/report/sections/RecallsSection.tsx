@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { Column, Row } from '../../../components/layout';
 import type { Report, ReportedRecall } from '../../../domain/report/report';
-import { formatDate, isolate } from '../../../i18n/format';
+import { asHebrewParagraph, formatDate, isolate } from '../../../i18n/format';
 import { ReportActionsContext } from '../ReportActionsContext';
 import { Headline, Note } from './facts';
 import { NotLoaded, Section } from './Section';
@@ -63,7 +63,7 @@ function RecallItem({ recall }: { recall: ReportedRecall }) {
         <Badge tone="danger" label={t('recalls.code', { code })} />
         {openedDate && <Note text={t('recalls.opened', { date: formatDate(openedDate) })} />}
       </Row>
-      <AppText>{description}</AppText>
+      <AppText>{asHebrewParagraph(description)}</AppText>
       {importer && <Note text={t('recalls.importer', { name: importer })} />}
       {phone && actions && (
         <Button

@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/layout';
 import type { IsoDate } from '../../../domain/calendar';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatDate } from '../../../i18n/format';
 
 /** The row appears under the finger, where the second half of a double tap would undo the first. */
@@ -20,10 +21,15 @@ interface UndoRowProps {
 export function UndoRow({ subject, dueDate, onUndo }: UndoRowProps) {
   const { t } = useTranslation();
   const [shownAt] = useState(Date.now);
+  const outcome = dueDate
+    ? t('deadline.movedTo', { date: formatDate(dueDate) })
+    : t('deadline.cleared');
+  useAnnouncement(outcome);
+
   return (
-    <Row spread wrap aria-live="polite">
+    <Row spread wrap>
       <AppText variant="strong" tone="success">
-        {dueDate ? t('deadline.movedTo', { date: formatDate(dueDate) }) : t('deadline.cleared')}
+        {outcome}
       </AppText>
       <Button
         variant="link"

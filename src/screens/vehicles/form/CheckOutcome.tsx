@@ -19,13 +19,14 @@ export function CheckOutcome({ check, onRetry }: CheckOutcomeProps) {
     return (
       <>
         <Banner
+          announce
           tone={date && standing === 'active' ? 'success' : 'muted'}
           icon="check-circle"
           title={t('form.found', { vehicle: joinFacts(makeAndModel(listing), listing.year) })}
           body={date ? t('form.foundWithDate', { date }) : t('form.foundWithoutDate')}
         />
         {standing !== 'active' && (
-          <Banner tone="danger" icon="ban" title={t(`report.${standing}Title`)} />
+          <Banner announce tone="danger" icon="ban" title={t(`report.${standing}Title`)} />
         )}
       </>
     );
@@ -34,6 +35,7 @@ export function CheckOutcome({ check, onRetry }: CheckOutcomeProps) {
   if (check.outcome === 'notFound') {
     return (
       <Banner
+        announce
         tone="warning"
         icon="search"
         title={t('report.notFoundTitle')}
@@ -43,6 +45,7 @@ export function CheckOutcome({ check, onRetry }: CheckOutcomeProps) {
   }
   return (
     <Banner
+      announce
       tone="warning"
       icon="wifi"
       title={t('form.unreachable')}
