@@ -37,6 +37,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
+      curly: ['error', 'multi-line'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',

@@ -26,10 +26,12 @@ async function printReport(typed: string) {
   const { status, matches, isEquipmentUnchecked } = await lookUp(liveRegistry, {
     plate: parsed.plate,
   });
-  if (status === 'notFound')
+  if (status === 'notFound') {
     return fail(EXIT_NOT_FOUND, 'No vehicle with this number in the registries.');
-  if (status !== 'found')
+  }
+  if (status !== 'found') {
     return fail(EXIT_FAILED, 'The registry did not answer, or is being reloaded.');
+  }
 
   const reports = matches.map(({ report }) => report);
   console.log(JSON.stringify(reports.length === 1 ? reports[0] : reports, null, 2));

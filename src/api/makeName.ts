@@ -23,7 +23,8 @@ export function readMake(cell: Cell): string | null {
 
 function isCountry(text: string, mayBeCut: boolean): boolean {
   const letters = text.replace(/[ .'"]/g, '');
-  if (mayBeCut && letters.length >= 2)
+  if (mayBeCut && letters.length >= 2) {
     return COUNTRIES.some((country) => country.startsWith(letters));
+  }
   return COUNTRIES.includes(letters);
 }

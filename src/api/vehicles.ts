@@ -15,16 +15,18 @@ import type { VehicleRecord, VehicleTable, ModelKey, Background } from '../domai
 
 type VehicleRow = Row<VehicleTable>;
 
-/** One request. The answer holds those of the plates that the table lists. */
+/** One request. The answer has a record, or null, for each of the plates. */
 export async function fetchVehicleRecords(
   registry: Registry,
   table: VehicleTable,
   plates: string[],
-): Promise<Map<string, VehicleRecord>> {
+): Promise<Map<string, VehicleRecord | null>> {
   const keys = isArchive(table) ? plates.map((plate) => plate.padStart(8, '0')) : plates;
   const rows = await registry.search(table, { plate: keys });
   const records = rows.map((row) => toRecord(table, row));
-  return new Map(records.map((record) => [record.plate, record]));
+  return new Map(
+    plates.map((plate) => [plate, records.find((record) => record.plate === plate) ?? null]),
+  );
 }
 
 function toRecord(table: VehicleTable, row: VehicleRow): VehicleRecord {

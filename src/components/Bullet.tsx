@@ -10,11 +10,11 @@ export function Dot({ tone, size }: { tone: Tone; size: number }) {
   return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor }} />;
 }
 
-export function Bullet({ text }: { text: string }) {
+export function Bullet({ text, tone }: { text: string; tone?: Tone }) {
   return (
     <Row>
-      <Dot tone="accent" size={6} />
-      <AppText>{text}</AppText>
+      <Dot tone={tone ?? 'accent'} size={6} />
+      <AppText tone={tone}>{text}</AppText>
     </Row>
   );
 }

@@ -8,12 +8,20 @@ interface ConfirmSheetProps {
   title: string;
   body: string;
   confirmLabel: string;
+  cancelLabel?: string;
   onConfirm(): unknown;
   onClose(): void;
 }
 
 /** Asks before something that cannot be undone. */
-export function ConfirmSheet({ title, body, confirmLabel, onConfirm, onClose }: ConfirmSheetProps) {
+export function ConfirmSheet({
+  title,
+  body,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
   const { t } = useTranslation();
 
   function confirm() {
@@ -25,7 +33,7 @@ export function ConfirmSheet({ title, body, confirmLabel, onConfirm, onClose }: 
     <Sheet title={title} onClose={onClose}>
       <AppText tone="muted">{body}</AppText>
       <Button variant="danger" label={confirmLabel} onPress={confirm} />
-      <Button variant="secondary" label={t('actions.cancel')} onPress={onClose} />
+      <Button variant="secondary" label={cancelLabel ?? t('actions.cancel')} onPress={onClose} />
     </Sheet>
   );
 }

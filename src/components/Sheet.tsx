@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { ignoringDoubleTap } from './doubleTap';
 import { IconButton } from './IconButton';
 import { Row } from './layout';
 import { BRAND } from '../theme/colors';
@@ -37,7 +38,12 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       >
         <KeyboardAvoidingView behavior="padding" style={styles.bottom}>
           {/* A screen reader uses the close button instead. */}
-          <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={ignoringDoubleTap(onClose)}
+          />
           <View
             style={[
               styles.sheet,

@@ -7,7 +7,7 @@ import { Banner } from './Banner';
 import { useAppCore } from '../hooks/useAppCore';
 import { SPACE } from '../theme/tokens';
 
-const SHOWN_FOR_MS = { success: 3000, danger: 7000 };
+const SHOWN_FOR_MS = { success: 3000, danger: 5000 };
 const ICONS = { success: 'check-circle', danger: 'exclamation-circle' };
 const HEADER_HEIGHT = 64;
 

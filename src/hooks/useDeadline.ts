@@ -6,9 +6,10 @@ import type { Deadline, DeadlineKind, LeadDays } from '../domain/garage/deadline
 import {
   clearDeadline,
   putDeadline,
+  scheduleDeadline,
+  serviceByInterval,
   setDateByHand,
   setLeadDays,
-  setServiceInterval,
 } from '../domain/garage/deadlineEdits';
 import { findDeadline, type Vehicle } from '../domain/garage/vehicle';
 import type { VehicleEdit } from '../store/garageStore';
@@ -48,7 +49,9 @@ export function useDeadline(vehicle: Vehicle, kind: DeadlineKind) {
     setDate: (date: IsoDate) =>
       edit((latest, context) => setDateByHand(latest, kind, date, context)),
     setLead: (leadDays: LeadDays) => edit((latest) => setLeadDays(latest, kind, leadDays)),
-    setInterval: (lastDone: IsoDate, months: number) =>
-      edit((latest, context) => setServiceInterval(latest, lastDone, months, context)),
+    repeatFrom: (lastDone: IsoDate, months: number) =>
+      edit((latest, context) =>
+        scheduleDeadline(latest, serviceByInterval(lastDone, months), context),
+      ),
   };
 }

@@ -22,6 +22,9 @@ export function useLookup(target: LookupTarget) {
           onProgress(outcome) {
             // A lookup that was left or overtaken runs on to fill the cache, but shows nothing.
             if (signal.aborted || outcome.status !== 'found') return;
+            // During a refresh, a vehicle must not stand in for the machine that shares its number.
+            const shown = client.getQueryData<LookupOutcome>(queryKey) ?? SEARCHING;
+            if (outcome.matches.length < shown.matches.length) return;
             client.setQueryData(queryKey, outcome);
           },
         }),
@@ -33,6 +36,8 @@ export function useLookup(target: LookupTarget) {
 
     /** Asks again for what failed. */
     async retry() {
+      // What did load reaches the cache only when the running lookup ends.
+      if (query.isFetching) await query.refetch({ cancelRefetch: false });
       await query.refetch();
     },
 

@@ -23,6 +23,8 @@ export function formatShekels(amount: number): string {
   return `₪${formatNumber(amount)}`;
 }
 
+const LONGEST_YEAR_DAYS = 366;
+
 /** Every save words some three hundred countdowns for the widget, and plurals are slow. */
 const daysLeftWords = new Map<number, string>();
 
@@ -34,7 +36,14 @@ export function formatDaysLeft(days: number): string {
 
 function wordDaysLeft(days: number): string {
   if (days === 0) return t('units.today');
-  return days > 0 ? t('units.inDays', { count: days }) : t('units.daysLate', { count: -days });
+  if (days > 0) return t('units.inDays', { count: days });
+  const years = Math.floor(-days / LONGEST_YEAR_DAYS);
+  return years > 0 ? t('units.yearsLate', { count: years }) : t('units.daysLate', { count: -days });
+}
+
+/** Puts a dash after the area code, or after `1-800` and its like. */
+export function formatPhone(digits: string): string {
+  return digits.replace(/^(0\d\d?)(\d{7})$/, '$1-$2').replace(/^1(\d{3})/, '1-$1-');
 }
 
 export function formatHand(hand: number): string {
@@ -42,9 +51,15 @@ export function formatHand(hand: number): string {
   return t('units.hand', { ordinal: ordinals[hand - 1] ?? String(hand) });
 }
 
+const RIGHT_TO_LEFT_ISOLATE = '\u2067';
+const FIRST_LETTER_ISOLATE = '\u2068';
+const END_OF_ISOLATE = '\u2069';
+
 /** Keeps a number or a Latin name from reordering the Hebrew around it. */
 export function isolate(text: string): string {
-  return `\u2068${text}\u2069`;
+  // Left to its first letter, "BMW של אבא" would be laid out as English.
+  const opening = /[א-ת]/.test(text) ? RIGHT_TO_LEFT_ISOLATE : FIRST_LETTER_ISOLATE;
+  return opening + text + END_OF_ISOLATE;
 }
 
 /** Joins those of the parts that are known into one line. */

@@ -22,8 +22,9 @@ export function createAppCore(services: CoreServices) {
 
   async function publishWidget() {
     const { status, data: vehicles } = garage.getState();
-    if (status === 'ready')
+    if (status === 'ready') {
       await services.widget.publish(buildWidgetSnapshot(vehicles, new Date()));
+    }
   }
 
   /** Brings the reminders and the widget in line with what is stored. */
@@ -72,6 +73,7 @@ export function createAppCore(services: CoreServices) {
     reportCache: createReportCache(services.storage),
     load,
     sync,
+    syncVehicle: registrySync.runFor,
     wake,
   };
 }

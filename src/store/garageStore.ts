@@ -20,7 +20,7 @@ export function createGarageStore(
 ) {
   const store = createSavedStore(storage, SAVED_VEHICLES);
 
-  function update(change: (vehicles: Vehicle[], context: EditContext) => Vehicle[]) {
+  function updateInContext(change: (vehicles: Vehicle[], context: EditContext) => Vehicle[]) {
     return store.update((vehicles) => {
       const now = new Date();
       const { defaultLeadDays } = settings.getState().data;
@@ -37,17 +37,18 @@ export function createGarageStore(
     ...store,
 
     save: (id: string, draft: VehicleDraft) =>
-      update((vehicles, context) => saveDraft(vehicles, id, draft, context)),
+      updateInContext((vehicles, context) => saveDraft(vehicles, id, draft, context)),
 
     edit: (id: string, edit: VehicleEdit) =>
-      update((vehicles, context) =>
+      updateInContext((vehicles, context) =>
         vehicles.map((vehicle) => (vehicle.id === id ? edit(vehicle, context) : vehicle)),
       ),
 
-    remove: (id: string) => update((vehicles) => vehicles.filter((vehicle) => vehicle.id !== id)),
+    remove: (id: string) =>
+      store.update((vehicles) => vehicles.filter((vehicle) => vehicle.id !== id)),
 
     takeNews: (byIdentity: Map<string, RegistryNews>) =>
-      update((vehicles, context) =>
+      updateInContext((vehicles, context) =>
         vehicles.map((vehicle) =>
           applyNews(vehicle, byIdentity.get(identityOf(vehicle)) ?? {}, context),
         ),
@@ -61,6 +62,6 @@ export function createGarageStore(
     },
 
     restore: (backedUp: Vehicle[]) =>
-      update((vehicles) => planRestore(vehicles, backedUp, device.newId).vehicles),
+      store.update((vehicles) => planRestore(vehicles, backedUp, device.newId).vehicles),
   };
 }

@@ -30,6 +30,13 @@ export function createRegistrySync(registry: Registry, garage: GarageStore) {
         });
       return running;
     },
+    /** Fills in what a vehicle that was just saved still lacks. The next sync makes up for a failure. */
+    async runFor(vehicleId: string) {
+      const vehicles = garage.getState().data.filter(({ id }) => id === vehicleId);
+      const { byIdentity } = await fetchNews(registry, vehicles);
+      await garage.takeNews(byIdentity).catch(() => {});
+    },
+
     isRecent: () => Math.abs(Date.now() - succeededAt) < RECENT_MS,
   };
 }

@@ -62,8 +62,10 @@ export function createRemindersStore(
   /** Prompts once, when the user has just saved something to be reminded of. */
   async function requestPermissionIfFirstDeadline() {
     const hasDeadline = garage.getState().data.some(({ deadlines }) => deadlines.length > 0);
-    const wasAsked = settings.getState().data.pushOptIn !== null;
-    if (hasDeadline && !wasAsked) await requestPermission();
+    const { pushOptIn } = settings.getState().data;
+    // A move to a new phone brings the old "yes" along, but not the permission.
+    const mustAskAgain = pushOptIn === true && store.getState().permission === 'askable';
+    if (hasDeadline && (pushOptIn === null || mustAskAgain)) await requestPermission();
   }
 
   return { ...store, refresh, requestPermission, requestPermissionIfFirstDeadline };

@@ -17,12 +17,13 @@ declare const { lineLimit, minimumScaleFactor, widgetURL }: typeof Modifiers;
 export function IosWidgetView(content: WidgetContent, environment: WidgetEnvironment) {
   'widget';
   // The system draws its placeholder with no content, so the navy is spelled out here.
-  if (!content.rows)
+  if (!content.rows) {
     return (
       <VStack modifiers={[containerBackground('#0D1527', 'widget')]}>
         <Spacer />
       </VStack>
     );
+  }
 
   const { rows, colors } = content;
   const nearest = rows[0];

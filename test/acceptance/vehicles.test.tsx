@@ -16,7 +16,7 @@ test("6. an added car is saved with the registry's test date, marked automatic",
   await tap('שמירה');
 
   expect(part('deadline-test').getByText('30/05/2027')).toBeOnTheScreen();
-  expect(part('deadline-test').getByText('אוטומטי')).toBeOnTheScreen();
+  expect(part('deadline-test').getByText('מתעדכן אוטומטית')).toBeOnTheScreen();
   expect(phone.storedVehicles()).toMatchObject([
     { testSource: 'registry', testDueDate: '2027-05-30' },
   ]);
@@ -53,7 +53,9 @@ test('9. a boat that expires in 5 days is orange, and nearest in the widget', as
   await tap('שמירה');
   await tap('חזרה');
 
-  expect(screen.getByText('רישיון שיט בעוד 5 ימים')).toHaveStyle({ color: PALETTES.dark.warning });
+  expect(screen.getByText('חידוש רישיון שיט בעוד 5 ימים')).toHaveStyle({
+    color: PALETTES.dark.warning,
+  });
   expect(phone.widget.snapshot.items[0]).toMatchObject({
     nickname: 'IL-4471',
     kind: 'boat_licence',

@@ -9,7 +9,8 @@ test('in Chromium: look up, add, set a date and delete, with no console error', 
   const errors = [];
   page.on('console', (message) => message.type() === 'error' && errors.push(message.text()));
   page.on('pageerror', (error) => errors.push(error.message));
-  const tap = (name) => page.getByRole('button', { name }).click();
+  // Any faster, and two taps on one spot would count as a double tap.
+  const tap = (name) => page.getByRole('button', { name }).click({ delay: 400 });
   const see = (text) => page.getByText(text, { exact: true }).waitFor();
 
   await page.goto(url);
@@ -18,7 +19,7 @@ test('in Chromium: look up, add, set a date and delete, with no console error', 
   await see('68,420 ק״מ');
 
   await tap('הוספה לרכבים שלי');
-  await see('אוטומטי');
+  await see('מתעדכן אוטומטית');
 
   await tap('בתוקף עד: ביטוח חובה');
   await page.locator('input[type=date]').fill('2040-03-01');

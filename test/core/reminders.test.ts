@@ -58,3 +58,24 @@ describe('a reminder that Android is late to deliver', () => {
     expect(phone.reminderTimes()).toEqual([]);
   });
 });
+
+test("moving the hour to one that has passed keeps tonight's reminder", async () => {
+  const { core, phone } = await startWith(aBoat('2027-01-07'));
+  for (const reminderHour of [20, 9]) {
+    await core.settings.update((settings) => ({ ...settings, reminderHour }));
+    await settle();
+  }
+  expect(phone.reminderTimes()).toEqual(['2027-01-07 20:00']);
+});
+
+test.each([
+  ['agreed on an earlier phone is', true, 1],
+  ['refused is not', false, 0],
+])('an owner who %s asked again', async (_, pushOptIn, prompts) => {
+  const { core, phone } = await startWith(aBoat('2027-06-01'));
+  phone.reminders.status = 'askable';
+  await core.settings.update((settings) => ({ ...settings, pushOptIn }));
+  await settle();
+  await core.reminders.requestPermissionIfFirstDeadline();
+  expect(phone.reminders.prompts).toBe(prompts);
+});

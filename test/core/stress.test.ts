@@ -38,8 +38,9 @@ const STEPS = {
     );
     await core.sync();
     if (phone.ministry.faults.all || phone.storage.failsToWrite) return;
-    for (const { dates } of Object.values(saved))
+    for (const { dates } of Object.values(saved)) {
       dates.test = dates.test > date ? dates.test : date;
+    }
   },
   async outage({ phone }, { isTrouble, fault }) {
     phone.ministry.faults.all = isTrouble ? fault : undefined;

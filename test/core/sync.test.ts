@@ -50,14 +50,36 @@ test('a car that has left a full table keeps its date, and is flagged', async ()
   ]);
 });
 
-test('an inactive car that has passed a test is found in its new table', async () => {
+describe('an inactive car that has passed a test', () => {
+  const lapsed = { ...listing('2024-01-01'), table: 'inactive', standing: 'inactive' };
+  const car = aVehicle({ news: { listing: lapsed } });
+
+  test('gets its new date, even while its old row remains', async () => {
+    const { core, phone } = await startWith(car);
+    phone.ministry.add([['inactive', { mispar_rechev: SAMPLE.cleanCar, tokef_dt: '2024-01-01' }]]);
+    await core.sync();
+    expect(phone.storedVehicles()).toMatchObject([
+      { testDueDate: REGISTRY_DATE, testTable: 'private', standing: 'active' },
+    ]);
+  });
+
+  test('is not flagged while its new table is emptied', async () => {
+    const { core, phone } = await startWith(car);
+    phone.ministry.faults.private = 'emptied';
+    await core.sync();
+    expect(phone.storedVehicles()).toEqual([car]);
+  });
+});
+
+test.each([
+  ['motorcycle', { make: 'ימאהה', testSource: 'manual', testDueDate: '2027-09-01' }],
+  ['inactive', { standing: 'inactive', testSource: 'registry', testDueDate: '2020-02-20' }],
+])('the %s sample, saved during an outage, is completed', async (name, expected) => {
   const { core, phone } = await startWith(
-    aVehicle({ news: { listing: { ...listing('2024-01-01'), table: 'inactive' } } }),
+    aVehicle({ plate: String(SAMPLE[name]), manualDate: '2027-09-01' }),
   );
   await core.sync();
-  expect(phone.storedVehicles()).toMatchObject([
-    { testDueDate: REGISTRY_DATE, testTable: 'private' },
-  ]);
+  expect(phone.storedVehicles()).toMatchObject([expected]);
 });
 
 test('a bus saved with no date finds it in the public transport table', async () => {
@@ -110,7 +132,7 @@ describe('a new recall', () => {
     const { phone } = await syncWithRecall();
     await (await startCore(phone)).core.sync();
     expect(phone.reminders.shown).toMatchObject([
-      { title: expect.stringMatching(/ריקול חדש.*COROLLA/) },
+      { title: expect.stringMatching(/נמצא ריקול.*COROLLA/) },
     ]);
   });
 

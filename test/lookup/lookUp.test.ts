@@ -82,6 +82,11 @@ describe('an outage', () => {
     expect((await find(SAMPLE.truck)).status).toBe('failed');
   });
 
+  test('that empties ownership fails that section of a recent import too', async () => {
+    ministry.faults.ownership = 'emptied';
+    expect(unloadedSections(await find(SAMPLE.usedImport))).toEqual({ ownership: 'failed' });
+  });
+
   test('of an outranked table changes nothing', async () => {
     ministry.faults.heavy = 'serverError';
     expect(unloadedSections(await find(SAMPLE.motorcycle))).toEqual({});

@@ -40,12 +40,15 @@ test('a report is fetched again after 24 hours', async () => {
   expect((await find(SAMPLE.cleanCar)).matches[0].source).toBe('registry');
 });
 
-test('an older copy stands in when the refetch fails', async () => {
-  await find(SAMPLE.cleanCar);
-  jest.advanceTimersByTime(72 * HOUR_MS);
-  ministry.faults.all = 'serverError';
-  expect((await find(SAMPLE.cleanCar)).matches[0].source).toBe('fallback');
-});
+test.each(['cleanCar', 'equipment'])(
+  'an older %s stands in when the refetch fails',
+  async (name) => {
+    await find(SAMPLE[name]);
+    jest.advanceTimersByTime(72 * HOUR_MS);
+    ministry.faults.all = 'serverError';
+    expect((await find(SAMPLE[name])).matches[0].source).toBe('fallback');
+  },
+);
 
 test('only the section that failed is asked again', async () => {
   ministry.faults.prices = 'emptied';
@@ -86,4 +89,11 @@ test('a broken storage does not stop a lookup', async () => {
   storage.failsToRead = true;
   storage.failsToWrite = true;
   expect((await find(SAMPLE.cleanCar)).status).toBe('found');
+});
+
+test('a refresh that partly fails does not replace a whole report', async () => {
+  await find(SAMPLE.troubledCar);
+  ministry.faults.openRecalls = 'serverError';
+  await find(SAMPLE.troubledCar, { refetch: true });
+  expect((await find(SAMPLE.troubledCar)).matches[0].report.recalls).toHaveLength(2);
 });

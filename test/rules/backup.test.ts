@@ -83,9 +83,11 @@ describe('a restore', () => {
     ]);
   });
 
-  test('does not repeat a vehicle whose number was corrected since', () => {
-    const corrected = { ...vehicles[0], plate: '1111111' };
-    expect(restore([corrected], [vehicles[0]]).vehicles).toEqual([corrected]);
+  test('brings back, under a new id, a vehicle whose entry now has another number', () => {
+    const renumbered = { ...vehicles[0], plate: '1111111' };
+    const [kept, restored] = restore([renumbered], [vehicles[0]]).vehicles;
+    expect([kept.plate, restored.plate]).toEqual(['1111111', '7654321']);
+    expect(restored.id).not.toBe(kept.id);
   });
 
   test('takes once a vehicle that the file holds twice', () => {

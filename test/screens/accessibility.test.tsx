@@ -1,14 +1,9 @@
-import {
-  fireEvent,
-  isHiddenFromAccessibility,
-  render,
-  screen,
-} from '@testing-library/react-native';
+import { isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { SAMPLE } from '../../dev/registry/sampleVehicles';
 import { CrashBoundary } from '../../src/components/CrashBoundary';
-import { aPhone, control, launch, tap } from '../support/app';
+import { aPhone, launch, tap } from '../support/app';
 import { aVehicle } from '../support/vehicles';
 
 const HEBREW = /[א-ת]/;
@@ -52,6 +47,6 @@ test('a render error shows a friendly screen with a way back', async () => {
   expect(screen.getByText('משהו השתבש')).toBeOnTheScreen();
 
   isBroken = false;
-  fireEvent.press(control('חזרה למסך הראשי'));
+  await tap('חזרה למסך הראשי');
   expect(screen.getByText('home')).toBeOnTheScreen();
 });

@@ -21,8 +21,8 @@ test('the most urgent vehicle is first, and one without dates last', async () =>
   );
   const badges = screen.getAllByText(/רישיון שיט|לא נקבעו/).map(({ props }) => props.children);
   expect(badges).toEqual([
-    'רישיון שיט באיחור של 3 ימים',
-    'רישיון שיט בעוד יומיים',
+    'חידוש רישיון שיט באיחור של 3 ימים',
+    'חידוש רישיון שיט בעוד יומיים',
     'עוד לא נקבעו תאריכים',
   ]);
 });
@@ -32,7 +32,7 @@ test('days left are right when the app returns the next morning', async () => {
   await setAppState('background');
   jest.setSystemTime(new Date('2027-01-08T05:00:00Z'));
   await setAppState('active');
-  expect(screen.getByText('רישיון שיט מחר')).toBeOnTheScreen();
+  expect(screen.getByText('חידוש רישיון שיט מחר')).toBeOnTheScreen();
 });
 
 test('a refresh that fails says so, and keeps the list', async () => {
@@ -68,7 +68,7 @@ describe('a list that did not open', () => {
 
     phone.storage.failsToRead = false;
     await tap('נסו שוב');
-    expect(screen.getByText('רישיון שיט בעוד יומיים')).toBeOnTheScreen();
+    expect(screen.getByText('חידוש רישיון שיט בעוד יומיים')).toBeOnTheScreen();
   });
 
   test('asks for an update when a newer version wrote it', async () => {

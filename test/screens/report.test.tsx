@@ -21,7 +21,7 @@ test('a car from before 2017 says why its history is not recorded', async () => 
 
 test.each([
   ['inactive', 'הרכב לא פעיל'],
-  ['cancelled', 'הרכב ירד מהכביש'],
+  ['cancelled', 'הרכב הורד מהכביש'],
 ])('a vehicle that is %s gets its banner', async (name, title) => {
   await openReport(SAMPLE[name]);
   expect(screen.getByText(title)).toBeOnTheScreen();
@@ -59,6 +59,14 @@ describe('when the registry fails', () => {
     expect(part('section-price').getByText('₪139,900')).toBeOnTheScreen();
   });
 
+  test('a retry that fails while another table hangs keeps what has loaded', async () => {
+    const phone = await openReport(SAMPLE.cleanCar, { prices: 'serverError', models: 'hang' });
+    phone.ministry.faults = { all: 'serverError' };
+    await tap(/נסו שוב: מחיר/);
+    await wait(10_000);
+    expect(screen.getByText('68,420 ק״מ')).toBeOnTheScreen();
+  });
+
   test('a hung table leaves a skeleton in its own section only', async () => {
     await openReport(SAMPLE.cleanCar, { prices: 'hang' });
     expect(screen.getAllByRole('progressbar')).toEqual([
@@ -70,7 +78,7 @@ describe('when the registry fails', () => {
     const phone = await openReport(SAMPLE.cleanCar);
     phone.ministry.faults.all = 'serverError';
     await pullToRefresh();
-    expect(screen.getByText(/אין תשובה מהמאגר/)).toBeOnTheScreen();
+    expect(screen.getByText(/המאגר לא זמין/)).toBeOnTheScreen();
     expect(screen.getByText('68,420 ק״מ')).toBeOnTheScreen();
   });
 });
@@ -83,6 +91,14 @@ describe('a pull', () => {
     phone.ministry.replace(afterNewTest);
     await pullToRefresh();
     expect(screen.getByText('80,000 ק״מ')).toBeOnTheScreen();
+  });
+
+  test('keeps showing the chosen machine while its table is slow', async () => {
+    const phone = await openReport(SAMPLE.vehicleAndMachine);
+    await tap(/LINDE/);
+    phone.ministry.faults.equipment = 'hang';
+    await pullToRefresh();
+    expect(screen.getByText('LINDE H25')).toBeOnTheScreen();
   });
 
   test('is not undone by a slow older lookup', async () => {
@@ -160,10 +176,10 @@ describe("the buyer's aids", () => {
     await openReport(SAMPLE.cleanCar);
     await tap(/מה המוכר אמר/);
     await type('קילומטראז׳ לפי המוכר', '60 000');
-    await type('יד לפי המוכר', '1');
-    await tap('השוואה לרישום');
-    expect(screen.getByText(/: 8,420 ק״מ יותר/)).toBeOnTheScreen();
-    expect(screen.getByText('מתיישב עם הרישום')).toBeOnTheScreen();
+    await type('איזו יד, לפי המוכר', '1');
+    await tap('השוואה למאגר');
+    expect(screen.getByText(/זה 8,420 ק״מ יותר/)).toBeOnTheScreen();
+    expect(screen.getByText('אין סתירה למאגר')).toBeOnTheScreen();
   });
 
   test("the seller's claims are gone once the sheet closes", async () => {

@@ -21,7 +21,7 @@ test('a new reminder hour moves every reminder', async () => {
 
 test('the default lead applies to a deadline added later', async () => {
   const phone = await openSettings();
-  await pickOption('תזכורת לתאריכים חדשים', 'יום לפני');
+  await pickOption('ברירת מחדל', 'יום לפני');
   await tap('בדיקה');
   await lookUp('7654321');
   await tap('הוספה לרכבים שלי');
@@ -96,7 +96,7 @@ describe('backup', () => {
 
   test.each([
     ['is another kind of file', '{"name":"x"}', undefined, /זה לא קובץ גיבוי/],
-    ['is cut off', boatBackup.slice(0, 300), undefined, /קטוע/],
+    ['is cut off', boatBackup.slice(0, 300), undefined, /לא שלם/],
     ['is newer', boatBackup.replace('"version": 1', '"version": 2'), undefined, /בגרסה חדשה יותר/],
     ['is over 5 MB', boatBackup, 6_000_000, /גדול מ־5/],
     [

@@ -1,8 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   aPhone,
-  control,
   doubleTap,
   openVehicle,
   part,
@@ -10,7 +9,6 @@ import {
   pickOption,
   setAppState,
   tap,
-  wait,
 } from '../support/app';
 import { aListedCar, aVehicle } from '../support/vehicles';
 
@@ -60,6 +58,11 @@ test('a date that could not be saved is not shown as saved', async () => {
   expect(screen.queryByText('01/04/2027')).toBeNull();
 });
 
+test('a vehicle with no test date asks for one', async () => {
+  await openVehicle(aTrailer());
+  expect(part('deadline-test').getByText(/העתיקו אותו מהרישיון/)).toBeOnTheScreen();
+});
+
 test('cancelling a delete keeps the vehicle', async () => {
   const phone = await openVehicle(aTrailer());
   await tap('מחיקת הרכב');
@@ -81,6 +84,14 @@ describe('service', () => {
     await tap('לפי תדירות');
     await pickOption('תדירות', 'כל 6 חודשים');
     await pickDate(/הטיפול האחרון/, '2026-06-01');
+    await tap('הטיפול בוצע');
+    expect(dueDates(phone)).toEqual(['2027-07-07']);
+  });
+
+  test('marked done takes the interval that was just chosen', async () => {
+    const phone = await openVehicle(aTrailer({ service: '2027-01-02' }));
+    await tap('לפי תדירות');
+    await pickOption('תדירות', 'כל 6 חודשים');
     await tap('הטיפול בוצע');
     expect(dueDates(phone)).toEqual(['2027-07-07']);
   });
@@ -117,11 +128,23 @@ describe('"Renewed"', () => {
     expect(dueDates(phone)).toEqual(['2028-01-20']);
   });
 
+  test('is not repeated by a double tap on Undo', async () => {
+    const phone = await openVehicle(aTrailer({ compulsory_ins: '2027-01-20' }));
+    await tap(/חידשתי לשנה/);
+    await doubleTap(/ביטול השינוי/, { secondLandsOn: /חידשתי לשנה/ });
+    expect(dueDates(phone)).toEqual(['2027-01-20']);
+  });
+
+  test('is offered again while the date is still past', async () => {
+    const phone = await openVehicle(aTrailer({ compulsory_ins: '2025-11-01' }));
+    await tap(/חידשתי לשנה/);
+    await tap(/חידשתי לשנה/);
+    expect(dueDates(phone)).toEqual(['2027-11-01']);
+  });
+
   test('is not undone by a double tap that lands on Undo', async () => {
     const phone = await openVehicle(aTrailer({ compulsory_ins: '2027-01-20' }));
-    fireEvent.press(control(/חידשתי לשנה/));
-    await wait(150);
-    await tap(/ביטול השינוי/);
+    await doubleTap(/חידשתי לשנה/, { secondLandsOn: /ביטול השינוי/ });
     expect(dueDates(phone)).toEqual(['2028-01-20']);
   });
 });

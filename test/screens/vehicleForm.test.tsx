@@ -20,7 +20,7 @@ async function search(number) {
 test.each([
   ['has no published date', SAMPLE.motorcycle, {}, /לא מפרסם תאריך טסט/],
   ['is not found', 1111111, {}, /אין במאגרים רכב/],
-  ['cannot be checked', SAMPLE.cleanCar, { all: 'serverError' }, /אין תשובה מהמאגר/],
+  ['cannot be checked', SAMPLE.cleanCar, { all: 'serverError' }, /המאגר לא זמין/],
 ])(
   'a vehicle that %s says so, and is saved with a manual date',
   async (_, number, faults, message) => {
@@ -48,6 +48,24 @@ test('a car saved during an outage turns automatic at the next sync', async () =
   expect(phone.storedVehicles()).toMatchObject([
     { make: 'טויוטה', testSource: 'registry', testDueDate: '2027-05-30' },
   ]);
+});
+
+test.each([
+  ['its open recalls', SAMPLE.troubledCar, 'שני ריקולים פתוחים'],
+  ['that it is off the road', SAMPLE.cancelled, 'הרכב הורד מהכביש'],
+])('a vehicle that was just added shows %s', async (_, number, banner) => {
+  await openForm();
+  await search(number);
+  await tap('שמירה');
+  await tap('חזרה');
+  expect(screen.getByText(banner)).toBeOnTheScreen();
+});
+
+test('a motorcycle added under the default kind is saved as a motorcycle', async () => {
+  const phone = await openForm();
+  await search(SAMPLE.motorcycle);
+  await tap('שמירה');
+  expect(phone.storedVehicles()).toMatchObject([{ kind: 'motorcycle' }]);
 });
 
 test('a duplicate says so, and leads to the vehicle', async () => {

@@ -66,17 +66,21 @@ export async function setAppState(state) {
 export const control = (name) => screen.getByRole(/^(button|tab|radio|switch)$/, { name });
 export const part = (testID) => within(screen.getByTestId(testID));
 
+let spotsTouched = 0;
+const newSpot = () => ({ nativeEvent: { pageX: 0, pageY: 100 * ++spotsTouched } });
+
 export async function tap(name) {
-  fireEvent.press(control(name));
+  fireEvent.press(control(name), newSpot());
   await settle();
 }
 
-export async function doubleTap(name) {
+/** Two quick taps on one spot. By the second, another control may have come to lie there. */
+export async function doubleTap(name, { secondLandsOn } = {}) {
+  const spot = newSpot();
   const target = control(name);
-  act(() => {
-    fireEvent.press(target);
-    fireEvent.press(target);
-  });
+  fireEvent.press(target, spot);
+  if (secondLandsOn) await wait(150);
+  fireEvent.press(secondLandsOn ? control(secondLandsOn) : target, spot);
   await settle();
 }
 

@@ -21,7 +21,14 @@ export const CONTEXT: EditContext = {
 type Details = Partial<VehicleDraft> & { dates?: Partial<Record<DeadlineKind, string>> };
 
 export function listing(validUntil: string | null) {
-  return { table: 'private', make: 'טויוטה', model: 'COROLLA', year: 2021, validUntil } as const;
+  return {
+    table: 'private',
+    standing: 'active',
+    make: 'טויוטה',
+    model: 'COROLLA',
+    year: 2021,
+    validUntil,
+  } as const;
 }
 
 export function draft(details: Partial<VehicleDraft> = {}): VehicleDraft {

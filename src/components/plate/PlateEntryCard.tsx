@@ -54,7 +54,13 @@ export function PlateEntryCard({
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>
-      <PlateInput series="road" value={text} onChangeText={changeText} onSubmitEditing={submit} />
+      <PlateInput
+        selectTextOnFocus
+        series="road"
+        value={text}
+        onChangeText={changeText}
+        onSubmitEditing={submit}
+      />
       {refusedText === text && (
         <FieldError message={plateMessage(text, 'road')} color={BRAND.onHero} />
       )}

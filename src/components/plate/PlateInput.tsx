@@ -8,7 +8,10 @@ import { BRAND } from '../../theme/colors';
 
 const SIZES = { large: { height: 60, fontSize: 34 }, compact: { height: 48, fontSize: 26 } };
 
-interface PlateInputProps extends Pick<TextInputProps, 'onSubmitEditing' | 'onEndEditing'> {
+interface PlateInputProps extends Pick<
+  TextInputProps,
+  'onSubmitEditing' | 'onEndEditing' | 'selectTextOnFocus'
+> {
   size?: keyof typeof SIZES;
   series: RegistrySeries;
   value: string;

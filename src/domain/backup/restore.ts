@@ -29,7 +29,6 @@ export function planRestore(
   for (const saved of backedUp) {
     const identity = identityOf(saved);
     const listed = byIdentity.get(identity);
-    const wasRenumbered = !listed && knownIds.has(saved.id);
 
     if (listed) {
       const missing = saved.deadlines.filter(({ kind }) => !findDeadline(listed, kind));
@@ -38,8 +37,10 @@ export function planRestore(
         withDeadlines(listed, [...listed.deadlines, ...copiesFor(listed, missing)]),
       );
       addedDeadlines += missing.length;
-    } else if (!wasRenumbered) {
-      const vehicle = withDeadlines(saved, copiesFor(saved, saved.deadlines));
+    } else {
+      // Its id is taken if that entry has since been given another vehicle's number.
+      const entry = knownIds.has(saved.id) ? { ...saved, id: newId() } : saved;
+      const vehicle = withDeadlines(entry, copiesFor(entry, saved.deadlines));
       byIdentity.set(identity, vehicle);
       knownIds.add(vehicle.id);
       added.push(vehicle);

@@ -10,8 +10,6 @@ export interface EditContext {
   newId(): string;
 }
 
-export const DEFAULT_SERVICE_MONTHS = 12;
-
 /** Every change to a vehicle's deadlines goes through here, which keeps `testDueDate` in step. */
 export function withDeadlines(vehicle: Vehicle, deadlines: Deadline[]): Vehicle {
   const testDueDate = deadlines.find(({ kind }) => kind === 'test')?.dueDate ?? null;
@@ -63,22 +61,9 @@ export function setLeadDays(vehicle: Vehicle, kind: DeadlineKind, leadDays: Lead
   return deadline ? putDeadline(vehicle, { ...deadline, leadDays }) : vehicle;
 }
 
-export function setServiceInterval(
-  vehicle: Vehicle,
-  lastDoneDate: IsoDate,
-  months: number,
-  context: EditContext,
-): Vehicle {
+export function serviceByInterval(lastDoneDate: IsoDate, months: number): Schedule {
   const dueDate = addMonths(lastDoneDate, months);
-  return scheduleDeadline(
-    vehicle,
-    { kind: 'service', dueDate, lastDoneDate, serviceIntervalMonths: months },
-    context,
-  );
-}
-
-export function servicedToday(deadline: Deadline, months: number, today: IsoDate): Deadline {
-  return { ...deadline, lastDoneDate: today, dueDate: addMonths(today, months) };
+  return { kind: 'service', dueDate, lastDoneDate, serviceIntervalMonths: months };
 }
 
 /** Counts from the old date, not from today, so that the anniversary stays. */

@@ -5,21 +5,30 @@ import type { Recall } from '../report/findings';
 import type { VehicleRecord } from '../report/record';
 
 /** What a tracked vehicle takes from its row in the registry. */
-export type Listing = Pick<VehicleRecord, 'table' | 'make' | 'model' | 'year' | 'validUntil'>;
+export type Listing = Pick<
+  VehicleRecord,
+  'table' | 'standing' | 'make' | 'model' | 'year' | 'validUntil'
+>;
 
 /** A field is absent where the registry could not be believed. An outage is no news. */
 export interface RegistryNews {
   /** Null when the vehicle is surely gone from the tables that hold dates. */
   listing?: Listing | null;
   recalls?: Recall[];
+  /** When the registry said so, if not just now. */
+  asOf?: Date;
 }
 
 export function applyNews(
   vehicle: Vehicle,
-  { listing, recalls }: RegistryNews,
+  { listing, recalls, asOf }: RegistryNews,
   context: EditContext,
 ): Vehicle {
-  const dated = listing === undefined ? vehicle : applyListing(vehicle, listing, context);
+  const lastRegistrySync = (asOf ?? context.now).toISOString();
+  const dated =
+    listing === undefined
+      ? vehicle
+      : applyListing({ ...vehicle, lastRegistrySync }, listing, context);
   return recalls === undefined ? dated : applyRecalls(dated, recalls);
 }
 
@@ -29,7 +38,7 @@ function applyListing(vehicle: Vehicle, listing: Listing | null, context: EditCo
     make: vehicle.make ?? listing?.make ?? null,
     model: vehicle.model ?? listing?.model ?? null,
     year: vehicle.year ?? listing?.year ?? null,
-    lastRegistrySync: context.now.toISOString(),
+    standing: listing?.standing ?? vehicle.standing,
   };
   if (!listing?.validUntil || !takesRegistryDate(vehicle, listing.validUntil, context.today)) {
     return { ...synced, checkRegistry: vehicle.testSource === 'registry' };

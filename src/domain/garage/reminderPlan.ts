@@ -20,8 +20,11 @@ export interface PlannedReminder {
 export interface ReminderPlan {
   /** Soonest first. */
   upcoming: PlannedReminder[];
-  /** Not to be scheduled, nor cancelled: Android may still be about to deliver them. */
-  earlierToday: Pick<PlannedReminder, 'id' | 'fireAt'>[];
+  /**
+   * The ids of today's reminders, once their hour has passed. One that is still pending for today
+   * is kept: Android may be late, or the hour was later when it was scheduled.
+   */
+  earlierToday: string[];
 }
 
 interface Occasion {
@@ -51,7 +54,7 @@ export function planReminders(vehicles: Vehicle[], hour: number, now: Date): Rem
 
   const earlierToday = occasions
     .filter(({ daysFromToday }) => daysFromToday === 0 && hasHourPassed)
-    .map((occasion) => ({ id: occasion.id, fireAt: timeOf(occasion) }));
+    .map(({ id }) => id);
   return { upcoming, earlierToday };
 }
 

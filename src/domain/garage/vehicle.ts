@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isoDateSchema, type IsoDate } from '../calendar';
 import { formatPlate, stripSeparators } from '../plate';
-import { makeAndModel, vehicleTableSchema } from '../report/record';
+import { makeAndModel, standingSchema, vehicleTableSchema } from '../report/record';
 import { seriesOf, vehicleKindSchema } from '../vehicleKind';
 import { deadlineSchema, type Deadline, type DeadlineKind } from './deadline';
 
@@ -24,6 +24,8 @@ export const vehicleSchema = z.object({
   make: z.string().nullable(),
   model: z.string().nullable(),
   year: z.int().nullable(),
+  /** Null until the registry has listed the vehicle. */
+  standing: standingSchema.nullable(),
   testSource: z.enum(['registry', 'manual']),
   testDueDate: isoDateSchema.nullable(),
   /** The table that gave the test date, which the sync asks first. */

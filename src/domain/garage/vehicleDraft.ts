@@ -26,6 +26,7 @@ const NOTHING_FROM_REGISTRY = {
   make: null,
   model: null,
   year: null,
+  standing: null,
   testSource: 'manual',
   testDueDate: null,
   testTable: null,
@@ -35,15 +36,17 @@ const NOTHING_FROM_REGISTRY = {
 } satisfies Partial<Vehicle>;
 
 export function draftFromReport(report: Report): VehicleDraft {
-  const { kind, plate, make, model, year, recalls } = report;
+  const { kind, plate, make, model, year, standing, recalls } = report;
   const listing = {
     make,
     model,
     year,
+    standing,
     table: report.validityTable,
     validUntil: report.registrationValidUntil,
   };
-  return { kind, plate, nickname: '', manualDate: null, news: { listing, recalls } };
+  const news = { listing, recalls, asOf: new Date(report.fetchedAt) };
+  return { kind, plate, nickname: '', manualDate: null, news };
 }
 
 /** Adds a vehicle under this id, or changes the one that has it. */

@@ -1,15 +1,15 @@
-import type { Model } from './findings';
+import type { FeeBasis } from './findings';
 import { yearOnRoad, type VehicleRecord } from './record';
 import { TARIFF } from './tariff';
 
 const HEAVIEST_CAR_KG = 3500;
 
 /** No dataset holds the fee. Null where the tariff gives no sound figure. */
-export function annualFee(record: VehicleRecord, model: Model | null): number | null {
+export function annualFee(record: VehicleRecord, basis: FeeBasis | null): number | null {
   if (record.standing === 'cancelled') return null;
   if (record.kind === 'motorcycle') return motorcycleFee(record);
   if (/^N[23]/.test(record.euCategory ?? '')) return truckFee(record);
-  return model && carFee(record, model);
+  return basis && carFee(record, basis);
 }
 
 function motorcycleFee({ fuelClass, engineCc }: VehicleRecord): number | null {
@@ -25,7 +25,7 @@ function truckFee({ fuelClass, weightKg }: VehicleRecord): number | null {
   return TARIFF.dieselTrucks.find(({ upToKg }) => weightKg <= upToKg)?.fee ?? null;
 }
 
-function carFee(record: VehicleRecord, { feeGroup, weightKg }: Model): number | null {
+function carFee(record: VehicleRecord, { feeGroup, weightKg }: FeeBasis): number | null {
   const year = yearOnRoad(record);
   if (year === null || feeGroup === null || (weightKg ?? 0) > HEAVIEST_CAR_KG) return null;
   const fee = TARIFF.cars.find(({ fromYear }) => year >= fromYear)?.byGroup[feeGroup - 1];

@@ -30,8 +30,8 @@ const recallNoticeSchema = z.object({
 });
 export type RecallNotice = z.infer<typeof recallNoticeSchema>;
 
-const modelSchema = z.object({ feeGroup: z.int().nullable(), weightKg: z.number().nullable() });
-export type Model = z.infer<typeof modelSchema>;
+const feeBasisSchema = z.object({ feeGroup: z.int().nullable(), weightKg: z.number().nullable() });
+export type FeeBasis = z.infer<typeof feeBasisSchema>;
 
 /** What other tables add to a vehicle's row. Null or empty means that they hold nothing. */
 const partsSchema = z.object({
@@ -45,7 +45,7 @@ const partsSchema = z.object({
   safetyRetrofit: z.boolean(),
   particleFilter: z.object({ fittedOn: isoDateSchema.nullable() }).nullable(),
   price: z.int().nullable(),
-  model: modelSchema.nullable(),
+  feeBasis: feeBasisSchema.nullable(),
 });
 export type Parts = z.infer<typeof partsSchema>;
 export type PartName = keyof Parts;

@@ -18,8 +18,9 @@ export function awaitsFirstTest({
   lastTestDate,
   isUsedImport,
 }: TestDates): boolean {
-  if (isUsedImport || !lastTestDate || !firstRegistration || !hasMonth(firstRegistration))
+  if (isUsedImport || !lastTestDate || !firstRegistration || !hasMonth(firstRegistration)) {
     return false;
+  }
   return monthsBetween(firstRegistration, lastTestDate) <= REGISTRATION_SLACK_MONTHS;
 }
 

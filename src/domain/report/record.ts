@@ -31,6 +31,8 @@ export const backgroundSchema = z.enum([
 /** How a vehicle came to Israel, or what it has been used for. */
 export type Background = z.infer<typeof backgroundSchema>;
 
+export const standingSchema = z.enum(['active', 'inactive', 'cancelled']);
+
 export const towHookSchema = z.enum(['none', 'fixed', 'detachable', 'fitted']);
 export type TowHook = z.infer<typeof towHookSchema>;
 
@@ -47,7 +49,7 @@ export const vehicleRecordSchema = z.object({
   plate: z.string(),
   table: vehicleTableSchema,
   kind: vehicleKindSchema,
-  standing: z.enum(['active', 'inactive', 'cancelled']),
+  standing: standingSchema,
   cancelledOn: isoDateSchema.nullable(),
   cancelReason: z.string().nullable(),
   make: z.string().nullable(),
@@ -79,10 +81,14 @@ export function yearOnRoad(record: VehicleRecord): number | null {
   return record.onRoadSince ? Number(record.onRoadSince.slice(0, 4)) : record.year;
 }
 
+export function mayHaveHistory({ table, kind }: VehicleRecord): boolean {
+  return table === 'private' || (table === 'personalImport' && kind === 'car');
+}
+
 /** Whether the history and ownership tables are meant to hold this vehicle. */
 export function isCoveredByHistory(record: VehicleRecord): boolean {
   const year = yearOnRoad(record);
-  return record.table === 'private' && (year === null || year >= FIRST_YEAR_WITH_HISTORY);
+  return mayHaveHistory(record) && (year === null || year >= FIRST_YEAR_WITH_HISTORY);
 }
 
 export function makeAndModel({ make, model }: Pick<VehicleRecord, 'make' | 'model'>): string {

@@ -1,8 +1,9 @@
+import { sourcesOf } from './sources';
 import type { IsoDate, PartialDate } from '../calendar';
 import type { RegistrySeries } from '../plate';
 import type { VehicleKind } from '../vehicleKind';
 import { annualFee } from './fee';
-import { PART_NAMES, type Change, type Findings, type Recall, type RecallNotice } from './findings';
+import { type Change, type Findings, type Recall, type RecallNotice } from './findings';
 import { awaitsFirstTest, kmPerYear, type TestDates } from './odometer';
 import { countOwners, orderOwnerships, type Ownership, type OwnerType } from './ownership';
 import {
@@ -66,6 +67,7 @@ export interface Report {
 
   /** History is missing because the ministry does not publish it for such a vehicle. */
   isOutsideHistoryCoverage: boolean;
+  /** The tables that gave something to this report. */
   rawSources: string[];
 }
 
@@ -105,7 +107,7 @@ export function buildReport(findings: Findings): Report {
     recalls: recallsWithImporters(findings),
     ...changeFacts(findings),
     listPriceNewIls: parts.price ?? null,
-    annualFeeIls: annualFee(record, parts.model ?? null),
+    annualFeeIls: annualFee(record, parts.feeBasis ?? null),
     isOutsideHistoryCoverage: history === null && !isCoveredByHistory(record),
     rawSources: sourcesOf(findings),
   };
@@ -165,12 +167,4 @@ function changeFacts({ record, parts }: Findings) {
     towHook,
     particleFilterFittedOn: parts.particleFilter?.fittedOn ?? null,
   };
-}
-
-function sourcesOf({ record, parts }: Findings): string[] {
-  const partsWithData = PART_NAMES.filter((name) => {
-    const part = parts[name];
-    return Array.isArray(part) ? part.length > 0 : Boolean(part);
-  });
-  return [record.table, ...partsWithData];
 }

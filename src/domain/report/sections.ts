@@ -18,7 +18,7 @@ export function sectionsOf({ parts, failed }: Findings) {
     importers: statusOf('recallNotices'),
     changes: statusOf('history', 'towHook', 'safetyRetrofit', 'particleFilter'),
     price: statusOf('price'),
-    fee: statusOf('model'),
+    fee: statusOf('feeBasis'),
     details: statusOf('history', 'datedRecord'),
   };
 }

@@ -33,12 +33,14 @@ export function checkClaimedKm(report: Report, km: number): ClaimCheck {
 }
 
 export function checkClaimedHand(report: Report, hand: number): ClaimCheck {
-  if (report.backgrounds.includes('usedImport'))
+  if (report.backgrounds.includes('usedImport')) {
     return { verdict: 'unknown', reason: 'usedImport' };
+  }
   // The details say whether this is a used import, whose owners abroad are not recorded.
   const { ownership, details } = report.sections;
-  if (ownership !== 'loaded' || details !== 'loaded')
+  if (ownership !== 'loaded' || details !== 'loaded') {
     return { verdict: 'unknown', reason: 'notLoaded' };
+  }
   return compare(hand, report.ownerCount);
 }
 

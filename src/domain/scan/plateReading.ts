@@ -45,7 +45,9 @@ function stackedRows(lines: TextLine[]): string[] {
   return lines.flatMap((upper) =>
     lines
       .filter((lower) => upper.frame && lower.frame && isNextRow(upper.frame, lower.frame))
-      .map((lower) => `${upper.text} ${lower.text}`),
+      .map((lower) => `${upper.text} ${lower.text}`)
+      // A row with digits left over, such as `24/7`, is other text.
+      .filter((text) => text.match(NUMBER)?.length === 1),
   );
 }
 

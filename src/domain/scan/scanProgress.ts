@@ -23,6 +23,6 @@ export function addFrame(
   return {
     recentFrames: [...recentFrames, sure].slice(-FRAMES_REMEMBERED),
     offers: [...new Set([...offers, ...readings.map(({ plate }) => plate)])].slice(-MAX_OFFERS),
-    agreed: recentFrames.includes(sure) ? sure : null,
+    agreed: sure !== null && recentFrames.includes(sure) ? sure : null,
   };
 }

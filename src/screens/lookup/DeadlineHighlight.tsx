@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RemindersBanner } from '../../components/RemindersBanner';
 import { LinkRow, RowGroup } from '../../components/RowGroup';
 import { nextDeadlines } from '../../domain/garage/upcoming';
 import { vehicleName } from '../../domain/garage/vehicle';
@@ -22,14 +23,17 @@ export function DeadlineHighlight() {
   const { words, tone } = countdownTo(deadline.dueDate);
   if (tone === 'success') return null;
   return (
-    <RowGroup>
-      <LinkRow
-        icon="bell"
-        tone={tone}
-        title={isolate(vehicleName(vehicle))}
-        detail={`${t(`deadlineKind.${deadline.kind}`)} ${words}`}
-        onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
-      />
-    </RowGroup>
+    <>
+      <RowGroup>
+        <LinkRow
+          icon="bell"
+          tone={tone}
+          title={isolate(vehicleName(vehicle))}
+          detail={`${t(`deadlineTask.${deadline.kind}`)} ${words}`}
+          onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
+        />
+      </RowGroup>
+      <RemindersBanner />
+    </>
   );
 }

@@ -14,8 +14,9 @@ export function RecentLookups() {
   const navigation = useAppNavigation();
   const { entries } = useHistory();
 
-  if (entries.length === 0)
+  if (entries.length === 0) {
     return <EmptyState icon="search" title={t('lookup.emptyTitle')} body={t('lookup.emptyBody')} />;
+  }
   return (
     <RowGroup title={t('lookup.recent')}>
       {entries.map(({ plate, series, label, viewedAt }) => (

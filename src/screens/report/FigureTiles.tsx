@@ -26,7 +26,11 @@ export function FigureTiles({ report }: { report: Report }) {
         label={t('tile.km')}
         figure={km ? formatNumber(km) : undefined}
       />
-      <Tile status={sections.ownership} label={t('tile.hand')} figure={hand} />
+      <Tile
+        status={sections.ownership}
+        label={t(report.backgrounds.includes('usedImport') ? 'tile.handInIsrael' : 'tile.hand')}
+        figure={hand}
+      />
       <ValidityTile report={report} />
     </Row>
   );
@@ -39,10 +43,11 @@ function ValidityTile({ report }: { report: Report }) {
   if (!report.registrationValidUntil) return <Tile status={status} label={t('tile.validity')} />;
 
   const { days, tone } = countdownTo(report.registrationValidUntil);
-  if (days < 0)
+  if (days < 0) {
     return (
       <Tile status={status} label={t('tile.validity')} figure={t('tile.expired')} tone={tone} />
     );
+  }
   return (
     <Tile status={status} label={t('tile.daysLeft')} figure={formatNumber(days)} tone={tone} />
   );

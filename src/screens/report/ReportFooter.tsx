@@ -7,7 +7,7 @@ import { Row } from '../../components/layout';
 import { findByNumber } from '../../domain/garage/vehicle';
 import { draftFromReport } from '../../domain/garage/vehicleDraft';
 import type { Report } from '../../domain/report/report';
-import { useServices } from '../../hooks/useAppCore';
+import { useAppCore, useServices } from '../../hooks/useAppCore';
 import { useVehicleActions, useVehicles } from '../../hooks/useVehicles';
 import { themedStyles } from '../../theme/theme';
 import { FIXED_AREA_MAX_SCALE, SPACE } from '../../theme/tokens';
@@ -24,6 +24,7 @@ export function ReportFooter({ report, isSharing, onShare }: ReportFooterProps) 
   const navigation = useAppNavigation();
   const styles = useStyles();
   const { device } = useServices();
+  const { syncVehicle } = useAppCore();
   const { save } = useVehicleActions();
   const tracked = findByNumber(useVehicles(), report);
 
@@ -31,7 +32,10 @@ export function ReportFooter({ report, isSharing, onShare }: ReportFooterProps) 
 
   async function track() {
     const id = device.newId();
-    if (await save(id, draftFromReport(report))) open(id);
+    if (!(await save(id, draftFromReport(report)))) return;
+    const { validity, recalls } = report.sections;
+    if (validity !== 'loaded' || recalls !== 'loaded') void syncVehicle(id);
+    open(id);
   }
 
   return (

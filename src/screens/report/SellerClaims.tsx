@@ -125,9 +125,7 @@ function Verdict({ subject, check }: { subject: 'km' | 'hand'; check: ClaimCheck
   }
 
   const difference =
-    subject === 'km'
-      ? formatKm(check.difference)
-      : t('ownership.owners', { count: check.difference });
+    subject === 'km' ? formatKm(check.difference) : t('claims.hands', { count: check.difference });
   return (
     <Banner
       announce

@@ -20,7 +20,11 @@ export function WorthALook({ report }: { report: Report }) {
       <CardTitle icon="eye" title={t('worthALook.title')} />
       <Column gap="xs">
         {facts.map((fact) => (
-          <Bullet key={fact} text={t(`worthALook.fact.${fact}`)} />
+          <Bullet
+            key={fact}
+            tone={fact === 'openRecall' || fact === 'licenceExpired' ? 'danger' : undefined}
+            text={t(`worthALook.fact.${fact}`)}
+          />
         ))}
         {unchecked.length > 0 && (
           <AppText tone="muted">

@@ -33,8 +33,9 @@ export function ScanScreen({ navigation, route }: ScreenProps<'Scan'>) {
 
   const scan = usePlateScan(permission === 'granted' && isFocused && isActive, finish);
 
-  if (permission === 'askable' || permission === 'blocked')
+  if (permission === 'askable' || permission === 'blocked') {
     return <CameraDenied scan={scan} onPlate={finish} />;
+  }
   return (
     <ThemeContext value="dark">
       {isFocused && <StatusBar style="light" />}

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { VehicleRow } from './VehicleRow';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { LoadProblemBanner } from '../../components/LoadProblemBanner';
@@ -12,6 +13,7 @@ import {
   PullToRefresh,
   RefreshableContent,
 } from '../../components/pullToRefresh/PullToRefresh';
+import { RemindersBanner } from '../../components/RemindersBanner';
 import { sortByUrgency } from '../../domain/garage/upcoming';
 import type { Vehicle } from '../../domain/garage/vehicle';
 import { useLoadProblem } from '../../hooks/useLoadProblem';
@@ -20,8 +22,6 @@ import { useVehicles } from '../../hooks/useVehicles';
 import { BRAND } from '../../theme/colors';
 import { SPACE } from '../../theme/tokens';
 import { useAppNavigation } from '../routes';
-import { RemindersBanner } from './RemindersBanner';
-import { VehicleRow } from './VehicleRow';
 
 const ADD_BUTTON_SIZE = 56;
 

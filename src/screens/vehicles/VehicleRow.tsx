@@ -53,15 +53,19 @@ function useBadges(vehicle: Vehicle) {
   const nearest = nearestDeadline(vehicle);
   if (nearest) {
     const { words, tone } = countdownTo(nearest.dueDate);
-    badges.push({ label: `${t(`deadlineKind.${nearest.kind}`)} ${words}`, tone });
+    badges.push({ label: `${t(`deadlineTask.${nearest.kind}`)} ${words}`, tone });
   } else {
     badges.push({ label: t('vehicles.noDates'), tone: 'muted' });
   }
-  if (vehicle.recalls.length > 0)
+  if (vehicle.standing === 'inactive' || vehicle.standing === 'cancelled') {
+    badges.push({ label: t(`report.${vehicle.standing}Title`), tone: 'danger' });
+  }
+  if (vehicle.recalls.length > 0) {
     badges.push({
       label: t('vehicles.openRecalls', { count: vehicle.recalls.length }),
       tone: 'danger',
     });
+  }
   if (vehicle.checkRegistry) badges.push({ label: t('vehicles.checkRegistry'), tone: 'warning' });
   return badges;
 }

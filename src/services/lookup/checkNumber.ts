@@ -1,11 +1,10 @@
 import { createVehicleSearch } from './vehicleSearch';
 import type { Registry } from '../../api/client';
-import type { Listing } from '../../domain/garage/registryNews';
 import type { RegistrySeries } from '../../domain/plate';
 import type { VehicleRecord } from '../../domain/report/record';
 
 export type NumberCheck =
-  | { outcome: 'found'; listing: Listing; standing: VehicleRecord['standing'] }
+  | { outcome: 'found'; listing: VehicleRecord }
   | { outcome: 'notFound' | 'unreachable'; listing?: undefined };
 
 /** As much of a lookup as adding a vehicle needs: which vehicle it is, and until when it is valid. */
@@ -19,8 +18,7 @@ export async function checkNumber(
     const record = await search.find(series);
     if (!record) return { outcome: 'notFound' };
     const { table, validUntil, standing } = (await search.findDatedRecord(record)) ?? record;
-    const { make, model, year } = record;
-    return { outcome: 'found', listing: { make, model, year, table, validUntil }, standing };
+    return { outcome: 'found', listing: { ...record, table, validUntil, standing } };
   } catch {
     return { outcome: 'unreachable' };
   }

@@ -53,9 +53,9 @@ export async function lookUp(
       learned.set(asked, findings);
       return findings ? { status: 'found', findings, source: 'registry' } : { status: 'notFound' };
     } catch {
-      return saved?.findings
-        ? { status: 'found', findings: saved.findings, source: 'fallback' }
-        : { status: 'failed' };
+      if (saved?.findings) return { status: 'found', findings: saved.findings, source: 'fallback' };
+      // A saved miss makes way for the saved report of the other series.
+      return { status: saved && !series ? 'notFound' : 'failed' };
     }
   }
 

@@ -2,10 +2,10 @@ import type { VehicleSearch } from './vehicleSearch';
 import { fetchParticleFilter, fetchSafetyRetrofit, fetchTowHook } from '../../api/addOns';
 import { requireFullTable, type Registry } from '../../api/client';
 import { fetchHistory, fetchOwnerships } from '../../api/history';
-import { fetchListPrice, fetchModel } from '../../api/models';
+import { fetchListPrice, fetchFeeBasis } from '../../api/models';
 import { fetchOpenRecalls, fetchRecallNotices } from '../../api/recalls';
 import type { Findings, PartName, Parts } from '../../domain/report/findings';
-import { isCoveredByHistory, type VehicleRecord } from '../../domain/report/record';
+import { isCoveredByHistory, mayHaveHistory, type VehicleRecord } from '../../domain/report/record';
 
 export type PartLoaders = { [Name in PartName]: (soFar: Findings) => Promise<Parts[Name]> };
 
@@ -20,22 +20,22 @@ export function createPartLoaders(
 ): PartLoaders {
   const { plate, modelKey } = record;
   const isPrivate = record.table === 'private';
-  const mayHaveHistory = isPrivate || (record.table === 'personalImport' && record.kind === 'car');
   const shouldHaveHistory = isCoveredByHistory(record);
 
   return {
     datedRecord: () => search.findDatedRecord(record),
 
     async history() {
-      const history = mayHaveHistory ? await fetchHistory(registry, plate) : null;
+      const history = mayHaveHistory(record) ? await fetchHistory(registry, plate) : null;
       if (!history && shouldHaveHistory) await requireFullTable(registry, 'history');
       return history;
     },
 
     async ownership() {
-      const ownerships = mayHaveHistory ? await fetchOwnerships(registry, plate) : [];
-      if (ownerships.length === 0 && shouldHaveHistory)
+      const ownerships = mayHaveHistory(record) ? await fetchOwnerships(registry, plate) : [];
+      if (ownerships.length === 0 && shouldHaveHistory) {
         await requireFullTable(registry, 'ownership');
+      }
       return ownerships;
     },
 
@@ -76,11 +76,11 @@ export function createPartLoaders(
       return price;
     },
 
-    async model() {
+    async feeBasis() {
       if (!modelKey) return null;
-      const model = await fetchModel(registry, modelKey);
-      if (!model) await requireFullTable(registry, 'models');
-      return model;
+      const feeBasis = await fetchFeeBasis(registry, modelKey);
+      if (!feeBasis) await requireFullTable(registry, 'models');
+      return feeBasis;
     },
   };
 }

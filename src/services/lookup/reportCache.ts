@@ -24,6 +24,12 @@ export function isFresh({ checkedAt }: CacheEntry): boolean {
   return age >= 0 && age < FRESH_FOR_MS;
 }
 
+/** A slow lookup can land after a later one, and a refresh can lose sections that were known. */
+function isBetter(saved: CacheEntry, incoming: CacheEntry): boolean {
+  const isWhole = ({ findings }: CacheEntry) => !findings?.failed.length;
+  return saved.checkedAt > incoming.checkedAt || (isWhole(saved) && !isWhole(incoming));
+}
+
 /** A report can be fetched again, so a cache that fails acts as an empty one. */
 export function createReportCache(storage: KeyValueStorage) {
   const inTurn = createQueue();
@@ -53,9 +59,8 @@ export function createReportCache(storage: KeyValueStorage) {
   }
 
   async function writeEntry(key: string, entry: CacheEntry) {
-    // A slow lookup can land after one that started later.
     const current = await readEntry(key);
-    if (current && isFresh(current) && current.checkedAt > entry.checkedAt) return;
+    if (current && isFresh(current) && isBetter(current, entry)) return;
     await makeRoomFor(key);
     await storage.setItem(key, encode(FORMAT, entry));
   }

@@ -1,5 +1,6 @@
 import type { PendingReminder, Reminders } from './Reminders';
 import type { ReminderPlan } from '../../domain/garage/reminderPlan';
+import { dateInJerusalem } from '../../domain/jerusalem';
 
 /**
  * Returns the one function that makes the phone's pending reminders match a plan. It touches only
@@ -14,7 +15,7 @@ export function createReminderScheduler(reminders: Reminders) {
     const pendingIds = new Set(pending.map(({ id }) => id));
     const upcomingIds = new Set(upcoming.map(({ id }) => id));
     const isAboutToArrive = ({ id, fireAt }: PendingReminder) =>
-      earlierToday.some((due) => due.id === id && due.fireAt.getTime() === fireAt.getTime());
+      earlierToday.includes(id) && dateInJerusalem(fireAt) === dateInJerusalem(new Date());
 
     // Cancelling comes first, to stay under the limit of iOS.
     const unwanted = pending.filter(

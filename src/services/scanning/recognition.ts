@@ -38,13 +38,14 @@ export async function recogniseText(source: ImageSource, crop?: Box): Promise<Te
 async function saveUpright(source: ImageSource, crop?: Box): Promise<string> {
   const context = ImageManipulator.manipulate(source);
   try {
-    if (crop)
+    if (crop) {
       context.crop({
         originX: crop.left,
         originY: crop.top,
         width: crop.width,
         height: crop.height,
       });
+    }
     const image = await context.renderAsync();
     const { uri } = await image.saveAsync({ compress: 0.9 }).finally(() => image.release());
     return uri;

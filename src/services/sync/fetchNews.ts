@@ -33,7 +33,7 @@ export async function fetchNews(registry: Registry, vehicles: Vehicle[]) {
 /** A part-filled table would clear a recall and then make it new again, so none of it is used. */
 async function fetchRecalls(registry: Registry, plates: string[]): Promise<Map<string, Recall[]>> {
   if (plates.length === 0) return new Map();
-  const [{ answers }, isFull] = await Promise.all([
+  const [answers, isFull] = await Promise.all([
     askInBatches(plates, (batch) => fetchOpenRecalls(registry, batch)),
     isTableFull(registry, 'openRecalls'),
   ]);

@@ -46,6 +46,10 @@ test.each([
   expect(read(line)).toEqual([]);
 });
 
+test('does not complete half a plate with other text under it', () => {
+  expect(read('54-321', '24/7')).toEqual([{ plate: '54321', isSure: false }]);
+});
+
 test('is sure of neither when two plates are in view', () => {
   expect(read('76-543-21', '876-54-321').map(({ isSure }) => isSure)).toEqual([false, false]);
 });

@@ -14,10 +14,12 @@ export function ChangesSection({ report }: { report: Report }) {
   const hasAny = modifications.length > 0;
 
   function describe(modification: Modification): string {
-    if (modification === 'towHook' && (towHook === 'fixed' || towHook === 'detachable'))
+    if (modification === 'towHook' && (towHook === 'fixed' || towHook === 'detachable')) {
       return t(`changes.towHook.${towHook}`);
-    if (modification === 'particleFilter' && particleFilterFittedOn)
+    }
+    if (modification === 'particleFilter' && particleFilterFittedOn) {
       return t('changes.filterFittedOn', { date: formatDate(particleFilterFittedOn) });
+    }
     return t(`changes.item.${modification}`);
   }
 

@@ -18,29 +18,35 @@ const RAIL_WIDTH = 2;
 export function OwnershipSection({ report }: { report: Report }) {
   const { t } = useTranslation();
   const { ownerCount, dealerStops, ownerships } = report;
+  const isUsedImport = report.backgrounds.includes('usedImport');
   return (
     <Section report={report} name="ownership" icon="users" lines={2}>
       {ownerCount === null ? (
         <Headline value={null} />
       ) : (
         <>
-          <Count owners={ownerCount} dealerStops={dealerStops ?? 0} />
+          <Count owners={ownerCount} dealerStops={dealerStops ?? 0} isUsedImport={isUsedImport} />
           <Timeline ownerships={ownerships} />
-          {report.backgrounds.includes('usedImport') && (
-            <Note text={t('claims.unknown.usedImport')} />
-          )}
+          {isUsedImport && <Note text={t('claims.unknown.usedImport')} />}
         </>
       )}
     </Section>
   );
 }
 
-function Count({ owners, dealerStops }: { owners: number; dealerStops: number }) {
+interface CountProps {
+  owners: number;
+  dealerStops: number;
+  isUsedImport: boolean;
+}
+
+function Count({ owners, dealerStops, isUsedImport }: CountProps) {
   const { t } = useTranslation();
   if (owners === 0) return <Headline value={t('ownership.dealersOnly')} />;
+  const hand = formatHand(owners);
   return (
     <Column>
-      <Headline value={formatHand(owners)} />
+      <Headline value={isUsedImport ? t('ownership.inIsrael', { hand }) : hand} />
       {dealerStops > 0 && (
         <Note
           text={t('ownership.withDealers', {

@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Divider } from '../../../components/Card';
 import { Column, Row } from '../../../components/layout';
 import type { Report, ReportedRecall } from '../../../domain/report/report';
-import { asHebrewParagraph, formatDate, isolate } from '../../../i18n/format';
+import { asHebrewParagraph, formatDate, formatPhone, isolate } from '../../../i18n/format';
 import { ReportActionsContext } from '../ReportActionsContext';
 import { Headline, Note } from './facts';
 import { NotLoaded, Section } from './Section';
@@ -69,7 +69,7 @@ function RecallItem({ recall }: { recall: ReportedRecall }) {
         <Button
           variant="secondary"
           icon="phone"
-          label={t('recalls.call', { phone: isolate(phone) })}
+          label={t('recalls.call', { phone: isolate(formatPhone(phone)) })}
           onPress={() => actions.dial(phone)}
         />
       )}

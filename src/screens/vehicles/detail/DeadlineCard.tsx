@@ -29,12 +29,16 @@ export function DeadlineCard({ editor, isAutomatic, actions, children }: Deadlin
   const countdownTo = useCountdown();
   const { kind, deadline, undo } = editor;
   const title = t(`deadlineKind.${kind}`);
+  const tone = deadline ? countdownTo(deadline.dueDate).tone : 'muted';
+  // A date that is still past after a renewal may need another.
+  const offersActions = deadline && (!undo || tone === 'danger');
+
   return (
     <Card testID={`deadline-${kind}`}>
       <Row>
         <Row fill spread wrap>
           <Row>
-            <Dot tone={deadline ? countdownTo(deadline.dueDate).tone : 'muted'} size={10} />
+            <Dot tone={tone} size={10} />
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
@@ -55,7 +59,7 @@ export function DeadlineCard({ editor, isAutomatic, actions, children }: Deadlin
       {!isAutomatic && undo && (
         <UndoRow subject={title} dueDate={deadline?.dueDate} onUndo={undo} />
       )}
-      {!isAutomatic && !undo && deadline && <Row wrap>{actions}</Row>}
+      {!isAutomatic && offersActions && <Row wrap>{actions}</Row>}
     </Card>
   );
 }

@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeadlineCard, ReminderField } from './DeadlineCard';
-import { AppText } from '../../../components/AppText';
-import { Badge } from '../../../components/Badge';
-import { Banner } from '../../../components/Banner';
+import { TestSource } from './TestSource';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/fields/DateField';
 import { FieldPair } from '../../../components/fields/FieldPair';
 import { ReadOnlyDate } from '../../../components/fields/ReadOnlyDate';
-import { Row } from '../../../components/layout';
 import type { DeadlineKind } from '../../../domain/garage/deadline';
 import { renewed } from '../../../domain/garage/deadlineEdits';
 import { isTestDateLocked, type Vehicle } from '../../../domain/garage/vehicle';
-import { dateInJerusalem } from '../../../domain/jerusalem';
 import { useDeadline } from '../../../hooks/useDeadline';
 import { useToday } from '../../../hooks/useToday';
-import { formatDate } from '../../../i18n/format';
 
 interface ExpiryCardProps {
   vehicle: Vehicle;
@@ -67,46 +62,7 @@ export function ExpiryCard({ vehicle, kind }: ExpiryCardProps) {
         )}
         {deadline && <ReminderField editor={editor} />}
       </FieldPair>
-      {deadline && isTest && <TestSource vehicle={vehicle} />}
+      {isTest && <TestSource vehicle={vehicle} />}
     </DeadlineCard>
-  );
-}
-
-function TestSource({ vehicle }: { vehicle: Vehicle }) {
-  const { t } = useTranslation();
-  const today = useToday();
-  if (vehicle.testSource === 'manual')
-    return (
-      <Row>
-        <Badge icon="pen" label={t('deadline.manual')} />
-      </Row>
-    );
-
-  const syncedOn =
-    vehicle.lastRegistrySync && formatDate(dateInJerusalem(new Date(vehicle.lastRegistrySync)));
-  return (
-    <>
-      <Row wrap>
-        <Badge icon="sync-alt" label={t('deadline.automatic')} />
-        {syncedOn && (
-          <AppText variant="caption" tone="muted">
-            {t('deadline.syncedOn', { date: syncedOn })}
-          </AppText>
-        )}
-      </Row>
-      {!isTestDateLocked(vehicle, today) && (
-        <AppText variant="caption" tone="muted">
-          {t('deadline.staleEquipment')}
-        </AppText>
-      )}
-      {vehicle.checkRegistry && (
-        <Banner
-          tone="warning"
-          icon="exclamation-circle"
-          title={t('vehicles.checkRegistry')}
-          body={t('vehicles.checkRegistryBody')}
-        />
-      )}
-    </>
   );
 }

@@ -9,42 +9,63 @@ import { FieldPair } from '../../../components/fields/FieldPair';
 import { NumberPickerField } from '../../../components/fields/NumberPickerField';
 import { ReadOnlyDate } from '../../../components/fields/ReadOnlyDate';
 import { addMonths, type IsoDate } from '../../../domain/calendar';
-import { DEFAULT_SERVICE_MONTHS, servicedToday } from '../../../domain/garage/deadlineEdits';
+import { serviceByInterval } from '../../../domain/garage/deadlineEdits';
 import type { Vehicle } from '../../../domain/garage/vehicle';
 import { useServices } from '../../../hooks/useAppCore';
 import { useDeadline, type DeadlineEditor } from '../../../hooks/useDeadline';
 import { useToday } from '../../../hooks/useToday';
 
+const USUAL_MONTHS = 12;
 const INTERVAL_MONTHS = Array.from({ length: 24 }, (_, index) => index + 1);
 
 export function ServiceCard({ vehicle }: { vehicle: Vehicle }) {
   const { t } = useTranslation();
+  const today = useToday();
   const editor = useDeadline(vehicle, 'service');
   const { deadline } = editor;
   // An interval is stored only once the last service's date is known.
-  const [wantsInterval, setWantsInterval] = useState(false);
-  const isByInterval = wantsInterval || deadline?.serviceIntervalMonths !== undefined;
+  const [draftMonths, setDraftMonths] = useState<number>();
+  const months = deadline?.serviceIntervalMonths ?? draftMonths;
+  const lastDone = deadline?.serviceIntervalMonths ? deadline.lastDoneDate : undefined;
 
   function changeMode(mode: 'date' | 'interval') {
-    setWantsInterval(mode === 'interval');
+    setDraftMonths(mode === 'interval' ? (months ?? USUAL_MONTHS) : undefined);
     if (mode === 'date' && deadline?.serviceIntervalMonths) void editor.setDate(deadline.dueDate);
   }
 
   return (
-    <DeadlineCard editor={editor} actions={<MarkDoneButton editor={editor} />}>
+    <DeadlineCard editor={editor} actions={<MarkDoneButton editor={editor} months={months} />}>
       <ChoiceField
         label={t('service.mode')}
-        value={isByInterval ? 'interval' : 'date'}
+        value={months ? 'interval' : 'date'}
         choices={[
           { value: 'date', label: t('service.byDate') },
           { value: 'interval', label: t('service.byInterval') },
         ]}
         onChange={changeMode}
       />
-      {isByInterval && <IntervalFields editor={editor} />}
-      {(deadline || !isByInterval) && (
+      {months !== undefined && (
         <FieldPair>
-          {deadline && isByInterval ? (
+          <DateField
+            label={t('service.last')}
+            value={lastDone}
+            latestDate={today}
+            onChange={(date) => editor.repeatFrom(date, months)}
+          />
+          <NumberPickerField
+            label={t('service.interval')}
+            value={months}
+            options={INTERVAL_MONTHS}
+            describe={(count) => t('service.months', { count })}
+            onChange={(chosen) =>
+              lastDone ? editor.repeatFrom(lastDone, chosen) : setDraftMonths(chosen)
+            }
+          />
+        </FieldPair>
+      )}
+      {(deadline || !months) && (
+        <FieldPair>
+          {deadline && months ? (
             <ReadOnlyDate label={t('service.next')} value={deadline.dueDate} />
           ) : (
             <DateField
@@ -60,42 +81,17 @@ export function ServiceCard({ vehicle }: { vehicle: Vehicle }) {
   );
 }
 
-function IntervalFields({ editor: { deadline, setInterval } }: { editor: DeadlineEditor }) {
-  const { t } = useTranslation();
-  const today = useToday();
-  const [draftMonths, setDraftMonths] = useState(DEFAULT_SERVICE_MONTHS);
-  const months = deadline?.serviceIntervalMonths ?? draftMonths;
-  const lastDone = deadline?.serviceIntervalMonths ? deadline.lastDoneDate : undefined;
-  return (
-    <FieldPair>
-      <DateField
-        label={t('service.last')}
-        value={lastDone}
-        latestDate={today}
-        onChange={(date) => setInterval(date, months)}
-      />
-      <NumberPickerField
-        label={t('service.interval')}
-        value={months}
-        options={INTERVAL_MONTHS}
-        describe={(count) => t('service.months', { count })}
-        onChange={(chosen) => (lastDone ? setInterval(lastDone, chosen) : setDraftMonths(chosen))}
-      />
-    </FieldPair>
-  );
-}
-
 /** With no interval to count from, it asks for the next service's date. */
-function MarkDoneButton({ editor: { deadline, replace } }: { editor: DeadlineEditor }) {
+function MarkDoneButton({ editor, months }: { editor: DeadlineEditor; months?: number }) {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const today = useToday();
   const [isPicking, setIsPicking] = useState(false);
+  const { deadline, replace } = editor;
   if (!deadline) return null;
 
-  const months = deadline.serviceIntervalMonths;
   const markDone = () =>
-    months ? replace(servicedToday(deadline, months, today)) : setIsPicking(true);
+    months ? replace({ ...deadline, ...serviceByInterval(today, months) }) : setIsPicking(true);
   const pickNext = (dueDate: IsoDate) => {
     setIsPicking(false);
     void replace({ ...deadline, lastDoneDate: today, dueDate });
@@ -113,7 +109,7 @@ function MarkDoneButton({ editor: { deadline, replace } }: { editor: DeadlineEdi
       {isPicking && (
         <DatePicker
           title={t('service.mode')}
-          initialDate={addMonths(today, DEFAULT_SERVICE_MONTHS)}
+          initialDate={addMonths(today, USUAL_MONTHS)}
           onPick={pickNext}
           onDismiss={() => setIsPicking(false)}
         />

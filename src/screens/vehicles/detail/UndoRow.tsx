@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/AppText';
@@ -7,9 +6,6 @@ import { Row } from '../../../components/layout';
 import type { IsoDate } from '../../../domain/calendar';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { formatDate } from '../../../i18n/format';
-
-/** The row appears under the finger, where the second half of a double tap would undo the first. */
-const DOUBLE_TAP_MS = 500;
 
 interface UndoRowProps {
   subject: string;
@@ -20,7 +16,6 @@ interface UndoRowProps {
 
 export function UndoRow({ subject, dueDate, onUndo }: UndoRowProps) {
   const { t } = useTranslation();
-  const [shownAt] = useState(Date.now);
   const outcome = dueDate
     ? t('deadline.movedTo', { date: formatDate(dueDate) })
     : t('deadline.cleared');
@@ -36,7 +31,7 @@ export function UndoRow({ subject, dueDate, onUndo }: UndoRowProps) {
         icon="undo"
         label={t('deadline.undo')}
         subject={subject}
-        onPress={() => Date.now() - shownAt >= DOUBLE_TAP_MS && onUndo()}
+        onPress={onUndo}
       />
     </Row>
   );

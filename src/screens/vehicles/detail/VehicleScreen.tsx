@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ExpiryCard } from './ExpiryCard';
+import { ServiceCard } from './ServiceCard';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -8,16 +10,15 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Row } from '../../../components/layout';
 import { Page } from '../../../components/Page';
 import { RefreshableContent } from '../../../components/pullToRefresh/PullToRefresh';
+import { RemindersBanner } from '../../../components/RemindersBanner';
 import { deadlineKindsOf } from '../../../domain/garage/deadline';
-import type { Vehicle } from '../../../domain/garage/vehicle';
+import { vehicleName, type Vehicle } from '../../../domain/garage/vehicle';
 import { seriesOf } from '../../../domain/vehicleKind';
 import { useSync } from '../../../hooks/useSync';
 import { useVehicle, useVehicleActions } from '../../../hooks/useVehicles';
+import { isolate } from '../../../i18n/format';
 import { useAppNavigation, type ScreenProps } from '../../routes';
-import { RemindersBanner } from '../RemindersBanner';
 import { VehicleIdentity } from '../VehicleIdentity';
-import { ExpiryCard } from './ExpiryCard';
-import { ServiceCard } from './ServiceCard';
 
 export function VehicleScreen({ navigation, route }: ScreenProps<'Vehicle'>) {
   const sync = useSync();
@@ -56,6 +57,9 @@ function Header({ vehicle }: { vehicle: Vehicle }) {
   return (
     <Card>
       <VehicleIdentity vehicle={vehicle} />
+      {(vehicle.standing === 'inactive' || vehicle.standing === 'cancelled') && (
+        <Banner tone="danger" icon="ban" title={t(`report.${vehicle.standing}Title`)} />
+      )}
       <Row wrap>
         {series !== 'boat' && (
           <Button
@@ -108,7 +112,7 @@ function DeleteButton({ vehicle }: { vehicle: Vehicle }) {
       />
       {isConfirming && (
         <ConfirmSheet
-          title={t('detail.deleteTitle')}
+          title={`${t('detail.deleteQuestion')} ${isolate(vehicleName(vehicle))}?`}
           body={t('detail.deleteBody')}
           confirmLabel={t('detail.deleteConfirm')}
           onConfirm={() => remove(vehicle.id)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
+import type { Listing } from '../../../domain/garage/registryNews';
 import { makeAndModel } from '../../../domain/report/record';
 import { formatDate, joinFacts } from '../../../i18n/format';
 import type { NumberCheck } from '../../../services/lookup/checkNumber';
@@ -12,25 +13,7 @@ interface CheckOutcomeProps {
 
 export function CheckOutcome({ check, onRetry }: CheckOutcomeProps) {
   const { t } = useTranslation();
-
-  if (check.outcome === 'found') {
-    const { listing, standing } = check;
-    const date = listing.validUntil && formatDate(listing.validUntil);
-    return (
-      <>
-        <Banner
-          announce
-          tone={date && standing === 'active' ? 'success' : 'muted'}
-          icon="check-circle"
-          title={t('form.found', { vehicle: joinFacts(makeAndModel(listing), listing.year) })}
-          body={date ? t('form.foundWithDate', { date }) : t('form.foundWithoutDate')}
-        />
-        {standing !== 'active' && (
-          <Banner announce tone="danger" icon="ban" title={t(`report.${standing}Title`)} />
-        )}
-      </>
-    );
-  }
+  if (check.outcome === 'found') return <Found listing={check.listing} />;
 
   if (check.outcome === 'notFound') {
     return (
@@ -51,6 +34,37 @@ export function CheckOutcome({ check, onRetry }: CheckOutcomeProps) {
       title={t('form.unreachable')}
       body={t('form.unreachableBody')}
       action={{ label: t('actions.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+function Found({ listing }: { listing: Listing }) {
+  const { t } = useTranslation();
+  const { standing, validUntil, year } = listing;
+  const vehicle = joinFacts(makeAndModel(listing), year);
+
+  if (standing !== 'active') {
+    return (
+      <Banner
+        announce
+        tone="danger"
+        icon="ban"
+        title={t(`report.${standing}Title`)}
+        body={vehicle}
+      />
+    );
+  }
+  return (
+    <Banner
+      announce
+      tone={validUntil ? 'success' : 'muted'}
+      icon="check-circle"
+      title={t('form.found', { vehicle })}
+      body={
+        validUntil
+          ? t('form.foundWithDate', { date: formatDate(validUntil) })
+          : t('form.foundWithoutDate')
+      }
     />
   );
 }

@@ -18,6 +18,7 @@ export function DiscardGuard({ isOn }: { isOn: boolean }) {
       title={t('form.discardTitle')}
       body={t('form.discardBody')}
       confirmLabel={t('form.discard')}
+      cancelLabel={t('form.keepEditing')}
       onConfirm={() => navigation.dispatch(heldAction)}
       onClose={() => setHeldAction(null)}
     />

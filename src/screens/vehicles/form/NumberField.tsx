@@ -24,7 +24,7 @@ export function NumberField({ series, value, error, onChange, onFinish }: Number
   const { box } = useFieldStyles();
   const label = t(`plate.label.${series}`);
 
-  if (series === 'boat')
+  if (series === 'boat') {
     return (
       <TextField
         label={label}
@@ -34,6 +34,7 @@ export function NumberField({ series, value, error, onChange, onFinish }: Number
         onChangeText={onChange}
       />
     );
+  }
   return (
     <Field label={label} error={error}>
       <Row>

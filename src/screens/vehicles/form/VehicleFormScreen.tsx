@@ -1,6 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CheckOutcome } from './CheckOutcome';
@@ -27,6 +31,7 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scroll = useRef<KeyboardAwareScrollViewRef>(null);
   // Leaving goes through state, so that the discard guard is off by then.
   const [vehicleToOpen, setVehicleToOpen] = useState<string | null>(null);
   const {
@@ -60,6 +65,9 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
   return (
     <Page>
       <KeyboardAwareScrollView
+        ref={scroll}
+        // On a small phone, the search's outcome and the fields after it are below the fold.
+        onContentSizeChange={() => check && scroll.current?.scrollToEnd()}
         bottomOffset={ABOVE_KEYBOARD}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={PAGE_CONTENT}
@@ -103,7 +111,7 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
             {({ state, handleChange }) => (
               <TextField
                 label={t('form.nickname')}
-                placeholder={t('form.nicknameExample')}
+                placeholder={t(series === 'boat' ? 'form.boatExample' : 'form.nicknameExample')}
                 value={state.value}
                 error={state.meta.errors[0]}
                 onChangeText={handleChange}

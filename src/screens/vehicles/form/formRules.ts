@@ -1,5 +1,6 @@
 import { plateMessage } from '../../../components/plate/plateMessage';
 import type { IsoDate } from '../../../domain/calendar';
+import { licenceKindOf } from '../../../domain/garage/deadline';
 import {
   findDeadline,
   isStaleEquipmentDate,
@@ -20,11 +21,12 @@ interface FormValues {
 
 export function initialValues(vehicle: Vehicle | undefined): FormValues {
   if (!vehicle) return { kind: 'car', number: '', nickname: '', manualDate: null };
+  const licence = findDeadline(vehicle, licenceKindOf(vehicle.kind));
   return {
     kind: vehicle.kind,
     number: vehicle.plate,
     nickname: vehicle.nickname ?? '',
-    manualDate: findDeadline(vehicle, 'boat_licence')?.dueDate ?? null,
+    manualDate: vehicle.testSource === 'manual' ? (licence?.dueDate ?? null) : null,
   };
 }
 

@@ -6,7 +6,7 @@ import { initialValues, needsManualDate, validate } from './formRules';
 import { findByNumber, identityOf, type Vehicle } from '../../../domain/garage/vehicle';
 import { parsePlate } from '../../../domain/plate';
 import { seriesOf } from '../../../domain/vehicleKind';
-import { useServices } from '../../../hooks/useAppCore';
+import { useAppCore, useServices } from '../../../hooks/useAppCore';
 import { useNumberCheck } from '../../../hooks/useNumberCheck';
 import { useToday } from '../../../hooks/useToday';
 import { useVehicleActions, useVehicles } from '../../../hooks/useVehicles';
@@ -21,6 +21,7 @@ interface VehicleFormOptions {
 /** A new number is first looked for in the registry, so that the user sees the outcome before saving. */
 export function useVehicleForm({ editing, scanned, onSaved }: VehicleFormOptions) {
   const { device } = useServices();
+  const { syncVehicle } = useAppCore();
   const { save } = useVehicleActions();
   const vehicles = useVehicles();
   const today = useToday();
@@ -67,13 +68,17 @@ export function useVehicleForm({ editing, scanned, onSaved }: VehicleFormOptions
 
     const manualDate = asksForDate ? values.manualDate : null;
     const draft = {
-      kind,
+      // "Car" is only the form's default, so the registry may correct it.
+      kind: kind === 'car' ? (check?.listing?.kind ?? kind) : kind,
       plate,
       nickname: values.nickname,
       manualDate,
       news: { listing: check?.listing },
     };
-    if (await save(id, draft)) onSaved(id);
+    if (!(await save(id, draft))) return;
+    // The search did not ask for recalls.
+    if (check?.listing) void syncVehicle(id);
+    onSaved(id);
   }
 
   return {

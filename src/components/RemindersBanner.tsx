@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View, type ViewProps } from 'react-native';
 
-import { Banner } from '../../components/Banner';
-import { useReminderStatus } from '../../hooks/useReminderStatus';
+import { Banner } from './Banner';
+import { useReminderStatus } from '../hooks/useReminderStatus';
 
 /** Shows whenever a reminder would stay silent. */
 export function RemindersBanner({ style }: Pick<ViewProps, 'style'>) {
