@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { browserAdapter } from './browser/browserAdapter';
 import { BrowserDatePicker } from './browser/BrowserDatePicker';
 import { browserSharing } from './browser/browserSharing';
 import { createInProcessRegistry } from './registry/inProcessRegistry';
@@ -29,7 +30,9 @@ scanner.inView = ['76-543-21'];
 scanner.savedPhoto = ['876-54-321'];
 
 export const devServices = {
-  registry: url ? createRegistry({ appVersion: 'dev', url }) : createInProcessRegistry(ministry),
+  registry: url
+    ? createRegistry({ appVersion: 'dev', url, adapter: isBrowser ? browserAdapter : undefined })
+    : createInProcessRegistry(ministry),
   // On a phone the dev entry and the real app share one storage, and must not share vehicles.
   storage: withKeyPrefix('dev.', AsyncStorage),
   reminders: new FakeReminders(),

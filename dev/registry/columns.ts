@@ -28,7 +28,10 @@ const CANCELLED = columns({
 
 const ARCHIVE = ofType('text', Object.keys(CANCELLED));
 
-/** Every column of the ministry's tables, kept apart from the app's list so that each checks the other. */
+/**
+ * Every column of the ministry's tables, kept apart from the app's list so that each
+ * checks the other.
+ */
 export const COLUMNS: Record<TableName, Columns> = {
   private: CAR,
   inactive: CAR,

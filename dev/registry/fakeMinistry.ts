@@ -12,7 +12,7 @@ export interface Reply {
 }
 
 /** The ways in which the real service is known to fail. */
-export type Fault =
+type Fault =
   'serverError' | 'htmlNotFound' | 'forbidden' | 'htmlWithOk' | 'emptied' | 'halfFull' | 'hang';
 
 const HTML_STATUS: Partial<Record<Fault, number>> = {
@@ -23,7 +23,10 @@ const HTML_STATUS: Partial<Record<Fault, number>> = {
 };
 const SHARE_LOADED: Partial<Record<Fault, number>> = { emptied: 0, halfFull: 0.49 };
 
-/** Answers `datastore_search` as data.gov.il does. The dev entry and the test server both use it. */
+/**
+ * Answers `datastore_search` as data.gov.il does. The dev entry and the test server both
+ * use it.
+ */
 export class FakeMinistry {
   delayMs = 0;
   faults: Partial<Record<TableName | 'all', Fault>> = {};

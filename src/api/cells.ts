@@ -3,7 +3,10 @@ import { z } from 'zod';
 import { isoDateSchema, type IsoDate, type PartialDate } from '../domain/calendar';
 import { tidyText } from '../domain/typedText';
 
-/** Columns change type without notice. An odd cell costs that value only: each reader gives null. */
+/**
+ * Columns change type without notice. An odd cell costs that value only: each reader gives
+ * null.
+ */
 export const cellSchema = z.union([z.string(), z.number(), z.null()]).catch(null);
 export type Cell = z.infer<typeof cellSchema> | undefined;
 

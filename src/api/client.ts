@@ -11,7 +11,10 @@ const ROW_LIMIT = 1000;
 export const PLATES_PER_REQUEST = 100;
 
 export type Row<Table extends TableName> = Partial<Record<FieldOf<Table>, Cell>>;
-/** Values are text, because the service rejects a number against a text column. A list is "any of". */
+/**
+ * Values are text, because the service rejects a number against a text column. A list is
+ * "any of".
+ */
 type Filters<Table extends TableName> = Partial<Record<FieldOf<Table>, string | string[]>>;
 
 /** Both calls reject on any failure, so that an outage is never taken for an empty answer. */

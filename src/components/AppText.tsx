@@ -2,7 +2,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import type { Tone } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { TYPE } from '../theme/tokens';
+import { MAX_TEXT_SCALE, TYPE } from '../theme/tokens';
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPE;
@@ -14,6 +14,7 @@ export function AppText({ variant = 'body', tone, centred, style, ...rest }: App
   const color = useColors()[tone ?? 'text'];
   return (
     <Text
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...rest}
       style={[styles.text, TYPE[variant], { color }, centred && styles.centred, style]}
     />

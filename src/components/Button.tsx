@@ -6,7 +6,7 @@ import { Touchable } from './Touchable';
 import { useSingleRun } from '../hooks/useSingleRun';
 import { BRAND, type Colors } from '../theme/colors';
 import { useColors } from '../theme/theme';
-import { RADIUS, SPACE } from '../theme/tokens';
+import { MAX_TEXT_SCALE, RADIUS, SPACE } from '../theme/tokens';
 
 function looksOf(colors: Colors) {
   return {
@@ -33,6 +33,7 @@ interface ButtonProps extends Action {
   subject?: string;
   isBusy?: boolean;
   grow?: boolean;
+  maxTextScale?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -44,6 +45,7 @@ export function Button({
   subject,
   isBusy = false,
   grow,
+  maxTextScale = MAX_TEXT_SCALE,
   style,
 }: ButtonProps) {
   const { fill, outline, ink } = looksOf(useColors())[variant];
@@ -65,7 +67,12 @@ export function Button({
       ]}
     >
       {icon && <Icon name={icon} size={15} color={isWaiting ? 'transparent' : ink} />}
-      <AppText variant="strong" centred style={{ color: isWaiting ? 'transparent' : ink }}>
+      <AppText
+        variant="strong"
+        centred
+        maxFontSizeMultiplier={maxTextScale}
+        style={{ color: isWaiting ? 'transparent' : ink }}
+      >
         {label}
       </AppText>
       {isWaiting && <ActivityIndicator aria-hidden color={ink} style={StyleSheet.absoluteFill} />}

@@ -6,6 +6,7 @@ import { Card, Divider } from './Card';
 import { Icon, IconCircle } from './Icon';
 import { Column, Row } from './layout';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useSingleRun } from '../hooks/useSingleRun';
 import type { Tone } from '../theme/colors';
 import { SPACE } from '../theme/tokens';
@@ -43,6 +44,7 @@ interface LinkRowProps {
 
 export function LinkRow({ title, detail, icon, tone, end, onPress }: LinkRowProps) {
   const { run } = useSingleRun(onPress);
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable label={[title, detail, end?.label].filter(Boolean).join(', ')} onPress={run}>
       <Row gap="md" style={styles.row}>
@@ -54,8 +56,9 @@ export function LinkRow({ title, detail, icon, tone, end, onPress }: LinkRowProp
               {detail}
             </AppText>
           ) : null}
+          {hasLargeText && <Row>{end?.view}</Row>}
         </Column>
-        {end?.view}
+        {!hasLargeText && end?.view}
         <Icon name="chevron-left" size={12} />
       </Row>
     </Touchable>

@@ -8,7 +8,7 @@ export function Wordmark() {
   return (
     <AppText role="heading" variant="display" maxFontSizeMultiplier={FIXED_AREA_MAX_SCALE}>
       {name.slice(0, 1)}
-      <AppText variant="display" tone="accent">
+      <AppText variant="display" tone="accent" maxFontSizeMultiplier={FIXED_AREA_MAX_SCALE}>
         {name.slice(1)}
       </AppText>
     </AppText>

@@ -15,7 +15,7 @@ export const PLATE_LENGTH: Record<Series, { min: number; max: number }> = {
 
 const plateProblemSchema = z.enum(['empty', 'notDigits', 'tooShort', 'tooLong']);
 export type PlateProblem = z.infer<typeof plateProblemSchema>;
-export type ParsedPlate = { ok: true; plate: string } | { ok: false; problem: PlateProblem };
+type ParsedPlate = { ok: true; plate: string } | { ok: false; problem: PlateProblem };
 
 const SEPARATORS = /[\s.:·•_\-\u05be\u200d\u2010-\u2015\u2212\ufe58\ufe63\uff0d]/g;
 

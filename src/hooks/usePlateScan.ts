@@ -9,7 +9,7 @@ const HINT_AFTER_MS = 8_000;
 const PAUSE_AFTER_MS = 60_000;
 
 /** The camera runs in the first two. Each names the message that the screen shows. */
-export type ScanPhase =
+type ScanPhase =
   | 'aim'
   | 'hint'
   | 'paused'

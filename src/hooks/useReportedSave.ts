@@ -12,7 +12,10 @@ function causeOf(error: unknown) {
   return 'save';
 }
 
-/** Returns a function that awaits a write, tells the user if it failed, and says whether it held. */
+/**
+ * Returns a function that awaits a write, tells the user if it failed, and says whether it
+ * held.
+ */
 export function useReportedSave() {
   const { t } = useTranslation();
   const toast = useToast();

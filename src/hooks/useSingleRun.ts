@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 
-/** Wraps an action so that a call made while its promise is pending, a double tap say, is ignored. */
+/**
+ * Wraps an action so that a call made while its promise is pending, a double tap say, is
+ * ignored.
+ */
 export function useSingleRun(action: () => unknown) {
   // State alone would let two calls in one frame through.
   const isLocked = useRef(false);

@@ -13,7 +13,10 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Report: LookupTarget;
   Scan: { fills: 'lookup' | 'form' };
-  /** With no id, it adds a vehicle. `scanned` is an object, so that a repeated scan is a change too. */
+  /**
+   * With no id, it adds a vehicle. `scanned` is an object, so that a repeated scan is a
+   * change too.
+   */
   VehicleForm: { vehicleId?: string; scanned?: { plate: string } };
   Vehicle: { vehicleId: string };
   About: undefined;

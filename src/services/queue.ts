@@ -1,4 +1,7 @@
-/** Returns a function that runs jobs one at a time, in order. A failed job does not stop the next. */
+/**
+ * Returns a function that runs jobs one at a time, in order. A failed job does not stop
+ * the next.
+ */
 export function createQueue() {
   let last: Promise<unknown> = Promise.resolve();
   return <Result>(job: () => Promise<Result>): Promise<Result> => {

@@ -30,7 +30,10 @@ export function createRegistrySync(registry: Registry, garage: GarageStore) {
         });
       return running;
     },
-    /** Fills in what a vehicle that was just saved still lacks. The next sync makes up for a failure. */
+    /**
+     * Fills in what a vehicle that was just saved still lacks. The next sync makes up for
+     * a failure.
+     */
     async runFor(vehicleId: string) {
       const vehicles = garage.getState().data.filter(({ id }) => id === vehicleId);
       const { byIdentity } = await fetchNews(registry, vehicles);

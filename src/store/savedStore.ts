@@ -4,7 +4,7 @@ import { createQueue } from '../services/queue';
 import type { KeyValueStorage } from '../services/storage/KeyValueStorage';
 import { decode, encode, type StoredFormat } from '../services/storage/storedFormat';
 
-export type LoadProblem = 'unreadable' | 'damaged' | 'newer';
+type LoadProblem = 'unreadable' | 'damaged' | 'newer';
 
 interface SavedState<Data> {
   status: 'loading' | 'ready' | LoadProblem;

@@ -21,8 +21,13 @@ export const TYPE = {
   finePrint: { fontFamily: FONT.regular, fontSize: 12, lineHeight: 16 },
 } as const;
 
+/** WCAG asks for twice the size. Past that, a date no longer fits across a small phone. */
+export const MAX_TEXT_SCALE = 2;
 /** How far text may grow where the space cannot, as in a fixed bar. */
 export const FIXED_AREA_MAX_SCALE = 1.25;
 
-/** For the root view and every modal. The first launch can start before the app is forced to RTL. */
+/**
+ * For the root view and every modal. The first launch can start before the app is forced
+ * to RTL.
+ */
 export const RIGHT_TO_LEFT = { direction: 'rtl' } as const;

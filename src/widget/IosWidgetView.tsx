@@ -4,7 +4,8 @@ import type { WidgetEnvironment } from 'expo-widgets';
 
 import type { WidgetContent } from './widgetContent';
 
-// These are globals of the widget's engine. Importing them would crash Android, which has no @expo/ui.
+// These are globals of the widget's engine. Importing them would crash Android,
+// which has no @expo/ui.
 declare const { HStack, Link, Spacer, Text, VStack }: typeof SwiftUI;
 declare const { containerBackground, font, foregroundStyle }: typeof Modifiers;
 declare const { lineLimit, minimumScaleFactor, widgetURL }: typeof Modifiers;

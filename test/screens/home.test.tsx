@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, ScrollView } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { SAMPLE } from '../../dev/registry/sampleVehicles';
 import { aPhone, control, launch, lookUp, restart, tap, type } from '../support/app';
@@ -37,4 +39,12 @@ test('a deadline 30 days off is highlighted, and leads to its vehicle', async ()
 test('a deadline 31 days off is not highlighted', async () => {
   await launch(aPhone([aBoat('2027-02-07')]));
   expect(screen.queryByText(/רישיון שיט/)).toBeNull();
+});
+
+test('the page scrolls just far enough to keep Check above the keyboard', async () => {
+  const keyboard = { isVisible: true, height: Dimensions.get('window').height - 250 };
+  useKeyboardState.mockImplementation((select) => select(keyboard));
+  await launch();
+  fireEvent(control('בדקו'), 'layout', { nativeEvent: { layout: { y: 70, height: 200 } } });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 20 });
 });

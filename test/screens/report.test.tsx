@@ -27,6 +27,12 @@ test.each([
   expect(screen.getByText(title)).toBeOnTheScreen();
 });
 
+test('a motorcycle shows the engine size that sets its fee', async () => {
+  await openReport(SAMPLE.motorcycle);
+  expect(part('section-details').getByText('689 סמ״ק')).toBeOnTheScreen();
+  expect(part('section-fee').getByText('₪357')).toBeOnTheScreen();
+});
+
 test('a number that is both a vehicle and a machine asks which', async () => {
   await openReport(SAMPLE.vehicleAndMachine);
   await tap(/LINDE/);

@@ -13,7 +13,10 @@ function visiblePullDetector() {
   return node;
 }
 
-/** A finger on the visible page. The library's own helper always lifts it, so this one sends the events. */
+/**
+ * A finger on the visible page. The library's own helper always lifts it, so this one
+ * sends the events.
+ */
 export async function touchPage() {
   const { handlerTag } = visiblePullDetector().props.gesture;
   let translationY = 0;

@@ -1,3 +1,4 @@
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { themedStyles } from '../../theme/theme';
 import { SPACE } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -22,6 +23,7 @@ export function ChoiceField<Value extends string>({
 }: ChoiceFieldProps<Value>) {
   const { box } = useFieldStyles();
   const styles = useStyles();
+  const flexBasis = useHasLargeText() ? '45%' : '30%';
   return (
     <Field label={label}>
       <Row wrap role="radiogroup" aria-label={label} style={styles.choices}>
@@ -35,7 +37,7 @@ export function ChoiceField<Value extends string>({
               label={choice.label}
               aria-checked={isChosen}
               onPress={() => onChange(choice.value)}
-              style={[box, styles.choice, isChosen && styles.chosen]}
+              style={[box, styles.choice, { flexBasis }, isChosen && styles.chosen]}
             >
               {choice.icon && <Icon name={choice.icon} size={18} tone={tone} />}
               <AppText variant={isChosen ? 'label' : 'caption'} tone={tone} centred>
@@ -53,7 +55,7 @@ const useStyles = themedStyles((colors) => ({
   choices: { alignItems: 'stretch' },
   choice: {
     flexGrow: 1,
-    flexBasis: '30%',
+
     alignItems: 'center',
     gap: SPACE.xs,
     paddingHorizontal: SPACE.xs,

@@ -4,7 +4,10 @@ import { BRAND } from '../../theme/colors';
 
 const STRIP_ASPECT = 0.5;
 
-/** The blue strip with the flag and "IL". In a right-to-left row it goes last, to sit on the left. */
+/**
+ * The blue strip with the flag and "IL". In a right-to-left row it goes last, to sit on
+ * the left.
+ */
 export function PlateStrip({ height }: { height: number }) {
   return (
     <Svg width={height * STRIP_ASPECT} height={height} viewBox="0 0 24 48">

@@ -18,7 +18,10 @@ import { DRAWING } from '../../theme/colors';
 import { SPACE } from '../../theme/tokens';
 
 const ROAD_HEIGHT = 14;
-/** A dash and its gap. The wheels turn a whole number of spokes over it, so the loop has no jump. */
+/**
+ * A dash and its gap. The wheels turn a whole number of spokes over it, so the loop has no
+ * jump.
+ */
 const DASH_PERIOD = 36;
 const DASH_PERIOD_MS = 220;
 const ROAD_POINTS_PER_PULLED_POINT = 1.5;

@@ -15,7 +15,10 @@ const trackedRecallSchema = z.object({
   announced: z.boolean(),
 });
 
-/** A vehicle holds its deadlines, so that one write saves both and none is left without the other. */
+/**
+ * A vehicle holds its deadlines, so that one write saves both and none is left without the
+ * other.
+ */
 export const vehicleSchema = z.object({
   id: z.guid(),
   kind: vehicleKindSchema,
@@ -62,7 +65,10 @@ export function findDeadline(vehicle: Vehicle, kind: DeadlineKind): Deadline | u
   return vehicle.deadlines.find((deadline) => deadline.kind === kind);
 }
 
-/** A machine's registry date is often years old while it is in use, so the owner may overrule it. */
+/**
+ * A machine's registry date is often years old while it is in use, so the owner may
+ * overrule it.
+ */
 export function isStaleEquipmentDate(
   kind: Vehicle['kind'],
   date: IsoDate,

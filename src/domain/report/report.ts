@@ -34,6 +34,7 @@ export interface Report {
   year: number | null;
   colour: string | null;
   fuel: string | null;
+  engineCc: number | null;
   chassis: string | null;
   firstRegistration: PartialDate | null;
   origin: string | null;
@@ -93,6 +94,7 @@ export function buildReport(findings: Findings): Report {
     year: record.year,
     colour: record.colour ?? datedRecord?.colour ?? null,
     fuel: record.fuel,
+    engineCc: record.engineCc,
     chassis: record.chassis,
     firstRegistration,
     origin: record.origin ?? history?.origin ?? datedRecord?.origin ?? null,

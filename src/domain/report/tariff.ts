@@ -1,4 +1,7 @@
-/** The ministry's yearly licence fees, in shekels. They change each 1 April: see docs/release.md. */
+/**
+ * The ministry's yearly licence fees, in shekels. They change each 1 April: see
+ * docs/release.md.
+ */
 export const TARIFF = {
   year: 2026,
   broadcastFee: 135,

@@ -7,8 +7,6 @@ const QUICK_TURNOVER = { owners: 3, months: 24 };
 /** The sections that the facts below are read from. */
 const SOURCE_SECTIONS = ['validity', 'recalls', 'ownership', 'changes', 'details'] as const;
 
-export type NotableFact = ReturnType<typeof notableFacts>[number];
-
 /** Facts only. An empty list is no verdict: see `uncheckedSections`. */
 export function notableFacts(report: Report, today: IsoDate) {
   const { backgrounds, ownerships, currentOwnerType, registrationValidUntil } = report;

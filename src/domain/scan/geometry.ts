@@ -26,7 +26,10 @@ export function plateFrameIn(view: Size): Box {
   };
 }
 
-/** The part of a photo that lay in the frame, given that the preview fills the view about its centre. */
+/**
+ * The part of a photo that lay in the frame, given that the preview fills the view about
+ * its centre.
+ */
 export function cropOfFrame(frame: Box, view: Size, photo: Size): Box {
   const scale = Math.max(view.width / photo.width, view.height / photo.height);
   const toPhoto = (position: number, side: keyof Size) => {

@@ -1,10 +1,13 @@
 import type { PlateReading } from './plateReading';
 
-/** About three seconds of frames: long enough to ride out a blurred one, too short to change cars. */
+/**
+ * About three seconds of frames: long enough to ride out a blurred one, too short to
+ * change cars.
+ */
 const FRAMES_REMEMBERED = 4;
 export const MAX_OFFERS = 3;
 
-export interface ScanProgress {
+interface ScanProgress {
   /** The sure reading of each recent frame, if it had one. */
   recentFrames: (string | null)[];
   /** Readings for the user to tap. They keep their places, so that none moves under a finger. */

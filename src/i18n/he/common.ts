@@ -20,6 +20,7 @@ export const common = {
   tabs: { lookup: 'בדיקה', vehicles: 'הרכבים שלי', settings: 'הגדרות' },
   units: {
     km: '{{km}} ק״מ',
+    cc: '{{cc}} סמ״ק',
     today: 'היום',
     inDays_one: 'מחר',
     inDays_two: 'בעוד יומיים',
@@ -36,7 +37,7 @@ export const common = {
   vehicleKind: {
     car: 'רכב',
     motorcycle: 'אופנוע',
-    offroad: 'טרקטורון/שטח',
+    offroad: 'כלי שטח',
     trailer: 'גרור',
     equipment: 'צמ״ה',
     boat: 'כלי שיט',

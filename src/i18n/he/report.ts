@@ -116,6 +116,7 @@ export const report = {
     ownerType: 'בעלות נוכחית',
     origin: 'מקוריות',
     typeName: 'סוג',
+    engine: 'נפח מנוע',
     chassis: 'מספר שלדה',
   },
   worthALook: {

@@ -38,20 +38,21 @@ export function ReportFooter({ report, isSharing, onShare }: ReportFooterProps) 
     open(id);
   }
 
+  const mainAction = tracked
+    ? { icon: 'check', label: t('report.tracked'), onPress: () => open(tracked.id) }
+    : { icon: 'plus', label: t('report.track'), onPress: track };
+
   return (
     <SafeAreaView edges={['bottom']} style={styles.footer}>
       <Row>
-        {tracked ? (
-          <Button grow icon="check" label={t('report.tracked')} onPress={() => open(tracked.id)} />
-        ) : (
-          <Button grow icon="plus" label={t('report.track')} onPress={track} />
-        )}
+        <Button {...mainAction} grow maxTextScale={FIXED_AREA_MAX_SCALE} />
         <Button
           variant="secondary"
           icon="share-alt"
           label={t('report.share')}
           isBusy={isSharing}
           onPress={onShare}
+          maxTextScale={FIXED_AREA_MAX_SCALE}
         />
       </Row>
       <AppText

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { ClaimVerdict } from './ClaimVerdict';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { TextField } from '../../components/fields/TextField';
 import { LinkRow, RowGroup } from '../../components/RowGroup';
@@ -16,9 +16,8 @@ import {
   MAX_CLAIMED_KM,
   parseClaimedHand,
   parseClaimedKm,
-  type ClaimCheck,
 } from '../../domain/report/sellerClaims';
-import { formatHand, formatKm, formatNumber } from '../../i18n/format';
+import { formatNumber } from '../../i18n/format';
 
 export function SellerClaims({ report }: { report: Report }) {
   const { t } = useTranslation();
@@ -76,7 +75,7 @@ function ClaimsSheet({ report, onClose }: { report: Report; onClose(): void }) {
             : undefined
         }
       />
-      {asksKm && km !== null && <Verdict subject="km" check={checkClaimedKm(report, km)} />}
+      {asksKm && km !== null && <ClaimVerdict subject="km" check={checkClaimedKm(report, km)} />}
       <TextField
         label={t('claims.handLabel')}
         inputMode="numeric"
@@ -89,50 +88,9 @@ function ClaimsSheet({ report, onClose }: { report: Report; onClose(): void }) {
         }
       />
       {asksHand && hand !== null && (
-        <Verdict subject="hand" check={checkClaimedHand(report, hand)} />
+        <ClaimVerdict subject="hand" check={checkClaimedHand(report, hand)} />
       )}
       <Button label={t('claims.compare')} onPress={compare} />
     </Sheet>
-  );
-}
-
-function Verdict({ subject, check }: { subject: 'km' | 'hand'; check: ClaimCheck }) {
-  const { t } = useTranslation();
-  const title = t(`claims.verdict.${check.verdict}`);
-  if (check.verdict === 'unknown') {
-    return (
-      <Banner
-        announce
-        tone="muted"
-        icon="question-circle"
-        title={title}
-        body={t(`claims.unknown.${check.reason}`)}
-      />
-    );
-  }
-
-  const recorded = subject === 'km' ? formatKm(check.recorded) : formatHand(check.recorded);
-  if (check.verdict === 'fits') {
-    return (
-      <Banner
-        announce
-        tone="success"
-        icon="check-circle"
-        title={title}
-        body={t(`claims.${subject}Fits`, { recorded })}
-      />
-    );
-  }
-
-  const difference =
-    subject === 'km' ? formatKm(check.difference) : t('claims.hands', { count: check.difference });
-  return (
-    <Banner
-      announce
-      tone="danger"
-      icon="times-circle"
-      title={title}
-      body={t(`claims.${subject}Contradicts`, { recorded, difference })}
-    />
   );
 }

@@ -7,7 +7,10 @@ export type NumberCheck =
   | { outcome: 'found'; listing: VehicleRecord }
   | { outcome: 'notFound' | 'unreachable'; listing?: undefined };
 
-/** As much of a lookup as adding a vehicle needs: which vehicle it is, and until when it is valid. */
+/**
+ * As much of a lookup as adding a vehicle needs: which vehicle it is, and until when it is
+ * valid.
+ */
 export async function checkNumber(
   registry: Registry,
   plate: string,

@@ -3,7 +3,7 @@ import type { Findings } from '../../domain/report/findings';
 import { buildReport, type Report } from '../../domain/report/report';
 
 /** `fallback` is a saved copy that is shown because the registry did not answer. */
-export type ReportSource = 'registry' | 'cache' | 'fallback';
+type ReportSource = 'registry' | 'cache' | 'fallback';
 
 /** What one series of numbers has said so far. */
 export type Answer =

@@ -9,7 +9,10 @@ import { decode, encode, type StoredFormat } from '../storage/storedFormat';
 
 const KEY_PREFIX = 'betokef.report.';
 const FRESH_FOR_MS = 24 * 60 * 60 * 1000;
-/** With `maxBytes`, this keeps the cache under 1 MB of the 6 MB that it shares with the vehicles. */
+/**
+ * With `maxBytes`, this keeps the cache under 1 MB of the 6 MB that it shares with the
+ * vehicles.
+ */
 export const MAX_CACHED_REPORTS = 30;
 
 const entrySchema = z.object({ checkedAt: z.iso.datetime(), findings: findingsSchema.nullable() });

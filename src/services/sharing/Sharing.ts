@@ -1,7 +1,7 @@
 import type { RefObject } from 'react';
 import type { View } from 'react-native';
 
-export interface PickedFile {
+interface PickedFile {
   sizeBytes: number;
   readText(): Promise<string>;
 }

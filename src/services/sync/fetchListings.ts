@@ -62,7 +62,10 @@ export async function fetchListings(
   return listings;
 }
 
-/** One round of requests. Returns a reader that gives a row, null for none, or undefined for a failure. */
+/**
+ * One round of requests. Returns a reader that gives a row, null for none, or undefined
+ * for a failure.
+ */
 async function askTables(
   registry: Registry,
   vehicles: Vehicle[],

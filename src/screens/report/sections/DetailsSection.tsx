@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Fact } from './facts';
 import { Section } from './Section';
 import type { Report } from '../../../domain/report/report';
-import { formatDate } from '../../../i18n/format';
+import { formatDate, formatNumber } from '../../../i18n/format';
 
 export function DetailsSection({ report }: { report: Report }) {
   const { t } = useTranslation();
-  const { typeName, currentOwnerType, chassis, firstRegistration, origin } = report;
+  const { typeName, engineCc, currentOwnerType, chassis, firstRegistration, origin } = report;
   const fromOwnRow = (
     <>
       {typeName && <Fact label={t('details.typeName')} value={typeName} />}
+      {engineCc !== null && (
+        <Fact label={t('details.engine')} value={t('units.cc', { cc: formatNumber(engineCc) })} />
+      )}
       <Fact label={t('details.chassis')} value={chassis} />
       <Fact
         label={t('details.ownerType')}

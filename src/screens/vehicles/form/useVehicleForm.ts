@@ -18,7 +18,10 @@ interface VehicleFormOptions {
   onSaved(vehicleId: string): void;
 }
 
-/** A new number is first looked for in the registry, so that the user sees the outcome before saving. */
+/**
+ * A new number is first looked for in the registry, so that the user sees the outcome
+ * before saving.
+ */
 export function useVehicleForm({ editing, scanned, onSaved }: VehicleFormOptions) {
   const { device } = useServices();
   const { syncVehicle } = useAppCore();
