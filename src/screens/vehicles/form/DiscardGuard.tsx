@@ -9,18 +9,20 @@ import { useAppNavigation } from '../../routes';
 export function DiscardGuard({ isOn }: { isOn: boolean }) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [heldAction, setHeldAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isOn, ({ data }) => setHeldAction(data.action));
+  const [held, setHeld] = useState<{ action: NavigationAction; at: number } | null>(null);
+  usePreventRemove(isOn, ({ data }) => setHeld({ action: data.action, at: Date.now() }));
 
-  if (!heldAction) return null;
+  if (!held) return null;
   return (
     <ConfirmSheet
+      // iOS drops a sheet that opens over another, so each attempt to leave opens a new one.
+      key={held.at}
       title={t('form.discardTitle')}
       body={t('form.discardBody')}
       confirmLabel={t('form.discard')}
       cancelLabel={t('form.keepEditing')}
-      onConfirm={() => navigation.dispatch(heldAction)}
-      onClose={() => setHeldAction(null)}
+      onConfirm={() => navigation.dispatch(held.action)}
+      onClose={() => setHeld(null)}
     />
   );
 }
