@@ -97,3 +97,10 @@ test('a refresh that partly fails does not replace a whole report', async () => 
   await find(SAMPLE.troubledCar, { refetch: true });
   expect((await find(SAMPLE.troubledCar)).matches[0].report.recalls).toHaveLength(2);
 });
+
+test('opening a cached report writes nothing', async () => {
+  await find(SAMPLE.cleanCar);
+  const write = jest.spyOn(storage, 'setItem');
+  await find(SAMPLE.cleanCar);
+  expect(write).not.toHaveBeenCalled();
+});

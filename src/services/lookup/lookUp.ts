@@ -62,6 +62,8 @@ export async function lookUp(
   async function ask(asked: RegistrySeries) {
     const answer = await identify(asked);
     if (answer.status !== 'found' || answer.source === 'fallback') return publish(asked, answer);
+    const isWholeFromCache = answer.source === 'cache' && answer.findings.failed.length === 0;
+    if (isWholeFromCache) return publish(asked, answer);
     const loaders = createPartLoaders(registry, search, answer.findings.record);
     await completeFindings(answer.findings, loaders, (findings) => {
       learned.set(asked, findings);
