@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { spokenLabel, type Labelled } from './spokenLabel';
 import { Touchable } from './Touchable';
 import { useSingleRun } from '../hooks/useSingleRun';
 import { BRAND, type Colors } from '../theme/colors';
@@ -15,7 +16,6 @@ function looksOf(colors: Colors) {
     success: { fill: colors.tint.success, outline: colors.tint.success, ink: colors.success },
     danger: { fill: colors.tint.danger, outline: colors.tint.danger, ink: colors.danger },
     link: { fill: 'transparent', outline: 'transparent', ink: colors.accent },
-    quiet: { fill: 'transparent', outline: 'transparent', ink: colors.muted },
     onHero: { fill: BRAND.heroButton, outline: BRAND.heroOutline, ink: BRAND.onHero },
   };
 }
@@ -27,10 +27,8 @@ export interface Action {
   onPress(): unknown;
 }
 
-interface ButtonProps extends Action {
+interface ButtonProps extends Action, Labelled {
   variant?: keyof ReturnType<typeof looksOf>;
-  /** What the button acts on, for a screen reader, where a page has several with one label. */
-  subject?: string;
   isBusy?: boolean;
   grow?: boolean;
   maxTextScale?: number;
@@ -54,14 +52,14 @@ export function Button({
 
   return (
     <Touchable
-      label={subject ? `${label}: ${subject}` : label}
+      label={spokenLabel({ label, subject })}
       aria-busy={isWaiting}
       disabled={isWaiting}
       onPress={run}
       style={[
         styles.button,
         { backgroundColor: fill, borderColor: outline },
-        fill === 'transparent' && styles.bare,
+        variant === 'link' && styles.bare,
         grow && styles.grow,
         style,
       ]}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Field, spokenLabel, type FieldProps } from './Field';
+import { spokenLabel } from '../spokenLabel';
+import { Field, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 import type { IsoDate } from '../../domain/calendar';
 import { useServices } from '../../hooks/useAppCore';

@@ -6,16 +6,10 @@ import { RADIUS, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout';
+import type { Labelled } from '../spokenLabel';
 
-export interface FieldProps {
-  label: string;
-  /** What the field belongs to, for a screen reader, where a page has several with one label. */
-  subject?: string;
+export interface FieldProps extends Labelled {
   error?: string;
-}
-
-export function spokenLabel({ label, subject }: FieldProps): string {
-  return subject ? `${label}: ${subject}` : label;
 }
 
 export function Field({ label, error, children }: FieldProps & { children: ReactNode }) {

@@ -7,7 +7,8 @@ import { themedStyles, useColors } from '../../theme/theme';
 import { FONT, SPACE, TOUCH_TARGET } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
-import { Field, spokenLabel, useFieldStyles, type FieldProps } from './Field';
+import { spokenLabel } from '../spokenLabel';
+import { Field, useFieldStyles, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 
 interface NumberPickerProps<Value extends number> extends FieldProps {

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Plate } from '../../components/plate/Plate';
 import { LinkRow, RowGroup } from '../../components/RowGroup';
-import { dateInJerusalem } from '../../domain/jerusalem';
 import { formatPlate } from '../../domain/plate';
 import { useHistory } from '../../hooks/useHistory';
-import { formatDate } from '../../i18n/format';
+import { formatDayOf } from '../formatDayOf';
 import { useAppNavigation } from '../routes';
 
 export function RecentLookups() {
@@ -23,7 +22,7 @@ export function RecentLookups() {
         <LinkRow
           key={series + plate}
           title={label || t(`plate.label.${series}`)}
-          detail={formatDate(dateInJerusalem(new Date(viewedAt)))}
+          detail={formatDayOf(viewedAt)}
           end={{ view: <Plate plate={plate} series={series} />, label: formatPlate(plate, series) }}
           onPress={() => navigation.navigate('Report', { plate, series })}
         />

@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { formatDayOf } from '../formatDayOf';
 import { ReportActionsContext } from './ReportActionsContext';
 import { ReportSections } from './ReportSections';
 import { ReportSummary } from './ReportSummary';
 import { SellerClaims } from './SellerClaims';
 import { Banner } from '../../components/Banner';
-import { dateInJerusalem } from '../../domain/jerusalem';
 import { useServices } from '../../hooks/useAppCore';
 import { useRecordInHistory } from '../../hooks/useHistory';
 import { useToast } from '../../hooks/useToast';
-import { formatDate } from '../../i18n/format';
 import type { Match } from '../../services/lookup/outcome';
 
 interface FoundReportProps {
@@ -33,7 +32,7 @@ export function FoundReport({
 
   const dial = (phone: string) =>
     device.dial(phone).catch(() => toast('danger', t('failure.dial')));
-  const savedOn = formatDate(dateInJerusalem(new Date(report.fetchedAt)));
+  const savedOn = formatDayOf(report.fetchedAt);
 
   return (
     <ReportActionsContext value={{ retry: onRetry, dial }}>

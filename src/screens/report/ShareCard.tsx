@@ -2,14 +2,13 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDayOf } from '../formatDayOf';
 import { ReportSections } from './ReportSections';
 import { ReportSummary } from './ReportSummary';
 import { AppText } from '../../components/AppText';
 import { Column } from '../../components/layout';
 import { Wordmark } from '../../components/Wordmark';
-import { dateInJerusalem } from '../../domain/jerusalem';
 import type { Report } from '../../domain/report/report';
-import { formatDate } from '../../i18n/format';
 import { PALETTES } from '../../theme/colors';
 import { ThemeContext } from '../../theme/theme';
 import { SPACE } from '../../theme/tokens';
@@ -23,7 +22,7 @@ interface ShareCardProps {
 /** The whole report at its full height, in navy and at one width whatever the phone and theme. */
 export function ShareCard({ ref, report, onLayout }: ShareCardProps) {
   const { t } = useTranslation();
-  const date = formatDate(dateInJerusalem(new Date(report.fetchedAt)));
+  const date = formatDayOf(report.fetchedAt);
   return (
     <ThemeContext value="dark">
       <View

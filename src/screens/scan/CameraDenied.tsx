@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { ChoosePhotoButton } from './ChoosePhotoButton';
 import { ScanHeader } from './ScanHeader';
 import { ScanStatus } from './ScanStatus';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Page, PAGE_CONTENT } from '../../components/Page';
 import { PlateEntryCard } from '../../components/plate/PlateEntryCard';
@@ -44,13 +44,7 @@ export function CameraDenied({ scan, onPlate }: CameraDeniedProps) {
           onChangeText={setText}
           onSubmit={onPlate}
         >
-          <Button
-            grow
-            variant="onHero"
-            icon="image"
-            label={t('scan.choosePhoto')}
-            onPress={scan.choosePhoto}
-          />
+          <ChoosePhotoButton onPress={scan.choosePhoto} />
         </PlateEntryCard>
       </KeyboardAwareScrollView>
     </Page>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { ChoosePhotoButton } from './ChoosePhotoButton';
 import { PlateFrame } from './PlateFrame';
 import { ScanHeader } from './ScanHeader';
 import { ScanStatus } from './ScanStatus';
@@ -67,13 +68,7 @@ export function Viewfinder({ scan, onPlate }: ViewfinderProps) {
             {!scan.isLive && scan.phase !== 'readingPhoto' && (
               <Button grow icon="camera" label={t('scan.resume')} onPress={scan.resume} />
             )}
-            <Button
-              grow
-              variant="onHero"
-              icon="image"
-              label={t('scan.choosePhoto')}
-              onPress={scan.choosePhoto}
-            />
+            <ChoosePhotoButton onPress={scan.choosePhoto} />
           </Row>
         </ScrollView>
       </SafeAreaView>

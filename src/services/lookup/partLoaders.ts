@@ -1,6 +1,6 @@
 import type { VehicleSearch } from './vehicleSearch';
 import { fetchParticleFilter, fetchSafetyRetrofit, fetchTowHook } from '../../api/addOns';
-import { requireFullTable, type Registry } from '../../api/client';
+import { isTableFull, requireFullTable, type Registry } from '../../api/client';
 import { fetchHistory, fetchOwnerships } from '../../api/history';
 import { fetchListPrice, fetchFeeBasis } from '../../api/models';
 import { fetchOpenRecalls, fetchRecallNotices } from '../../api/recalls';
@@ -42,11 +42,9 @@ export function createPartLoaders(
     async openRecalls() {
       if (record.table === 'equipment') return [];
       // Most answers are empty, so the size check goes out with the request and not after it.
-      const sizeCheck = requireFullTable(registry, 'openRecalls');
-      // Recalls that are listed stand whatever becomes of the check.
-      sizeCheck.catch(() => {});
+      const isFull = isTableFull(registry, 'openRecalls');
       const recalls = (await fetchOpenRecalls(registry, [plate])).get(plate) ?? [];
-      if (recalls.length === 0) await sizeCheck;
+      if (recalls.length === 0 && !(await isFull)) throw new Error('The recalls table is not full');
       return recalls;
     },
 

@@ -10,6 +10,7 @@ import { CountdownBadge } from '../../../components/CountdownBadge';
 import { LeadDaysField } from '../../../components/fields/LeadDaysField';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/layout';
+import { spokenLabel } from '../../../components/spokenLabel';
 import { useCountdown } from '../../../hooks/useCountdown';
 import type { DeadlineEditor } from '../../../hooks/useDeadline';
 import { SPACE } from '../../../theme/tokens';
@@ -49,7 +50,7 @@ export function DeadlineCard({ editor, isAutomatic, actions, children }: Deadlin
           <IconButton
             icon="times"
             size={15}
-            label={`${t('deadline.clear')}: ${title}`}
+            label={spokenLabel({ label: t('deadline.clear'), subject: title })}
             onPress={editor.clear}
             style={styles.clear}
           />

@@ -5,9 +5,8 @@ import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { Row } from '../../../components/layout';
 import { isTestDateLocked, type Vehicle } from '../../../domain/garage/vehicle';
-import { dateInJerusalem } from '../../../domain/jerusalem';
 import { useToday } from '../../../hooks/useToday';
-import { formatDate } from '../../../i18n/format';
+import { formatDayOf } from '../../formatDayOf';
 
 /** Where the test date came from, and what the owner should do about it. */
 export function TestSource({ vehicle }: { vehicle: Vehicle }) {
@@ -28,8 +27,7 @@ export function TestSource({ vehicle }: { vehicle: Vehicle }) {
     );
   }
 
-  const syncedOn =
-    vehicle.lastRegistrySync && formatDate(dateInJerusalem(new Date(vehicle.lastRegistrySync)));
+  const syncedOn = vehicle.lastRegistrySync && formatDayOf(vehicle.lastRegistrySync);
   return (
     <>
       <Row wrap>
